@@ -14,6 +14,7 @@ export * from './order-states';
 export * from './orders';
 export * from './review-queue';
 export * from './route';
+export * from './route-line';
 export * from './routes';
 export * from './typed-input';
 export * from './vietnam-outline';

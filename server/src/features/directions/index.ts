@@ -1,0 +1,1 @@
+export { openRoadMap, type RoadMap } from './road-map';
