@@ -1,0 +1,1 @@
+export { openAddressBook, type AddressBook } from './address-book';

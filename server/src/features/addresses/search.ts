@@ -1,0 +1,106 @@
+import {
+  kmBetween,
+  MAX_QUERY_LENGTH,
+  metresBetween,
+  type FoundAddress,
+  type LatLng,
+} from '@multiservice/domain';
+import { AreaIndex } from './area-index';
+import { foundAt, foundEntry } from './found-address';
+import { isArea, isSettlement, isStreet, type Entry, type Gazetteer } from './gazetteer';
+import { HouseNumbers } from './house-numbers';
+import { markTitles } from './kinds';
+import { NameIndex } from './name-index';
+import { standardWords } from './phrases';
+import { looserReadingsOf, readingsOf, type Reading } from './query';
+import { Ranking, type Match } from './ranking';
+import { Vocabulary, type Term } from './vocabulary';
+import { wordsOf } from './words';
+
+const MAX_RESULTS = 8;
+
+export class AddressSearch {
+  private readonly vocabulary = new Vocabulary();
+  private readonly areas: AreaIndex;
+  private readonly names: NameIndex;
+  private readonly houseNumbers: HouseNumbers;
+
+  constructor(private readonly gazetteer: Gazetteer) {
+    // The name index comes last, because it sizes its tables by the finished vocabulary.
+    this.areas = new AreaIndex(gazetteer.areas, this.vocabulary);
+    this.names = new NameIndex(gazetteer.entries, this.vocabulary);
+    this.houseNumbers = new HouseNumbers(gazetteer);
+  }
+
+  search(query: string, near?: LatLng): FoundAddress[] {
+    if (query.length > MAX_QUERY_LENGTH) return [];
+    const typed = query.normalize('NFC').replace(/\s+/g, ' ').trim();
+    let matches = this.rank(typed, readingsOf(typed, this.vocabulary), near);
+    if (!matches.length) matches = this.rank(typed, looserReadingsOf(typed, this.vocabulary), near);
+    return mergeDuplicates(matches)
+      .slice(0, MAX_RESULTS)
+      .map((group) => this.present(group))
+      .map((found) => (near ? { ...found, distanceKm: kmBetween(near, found) } : found));
+  }
+
+  private rank(typed: string, readings: Reading[], near: LatLng | undefined): Match[] {
+    const ranking = new Ranking(this.names, near);
+    const known = new Map<string, Term>();
+    const termOf = (word: string, at: number, words: string[]): Term => {
+      const unfinished = at === words.length - 1;
+      const key = unfinished ? `${word}…` : word;
+      if (!known.has(key)) known.set(key, this.vocabulary.termOf(word, unfinished));
+      return known.get(key)!;
+    };
+    for (const reading of readings) {
+      const terms = reading.words.map(termOf);
+      ranking.consider(reading, terms, this.areas.mentionsIn(terms));
+    }
+    return ranking.best(typed);
+  }
+
+  private present(group: Match[]): FoundAddress {
+    const { entry, number, cost } = group[0]!;
+    if (!number) return foundEntry(entry);
+    // A stretch that fits the words worse lies outside the area that was named.
+    const stretches = group.filter((match) => match.cost < cost + 1).map((match) => match.entry);
+    const { stretch, point, exact } = this.houseNumbers.locate(number, stretches);
+    const ward = point === stretch ? stretch.ward : this.gazetteer.wardAt(point);
+    const found = foundAt(point, `${number.text} ${entry.name}`, ward.line);
+    return exact ? found : { ...found, needsPin: true };
+  }
+}
+
+/** How far apart two entries of one name can be and still be the same thing. */
+function spreadOf(entry: Entry): number {
+  if (isStreet(entry)) return entry.importance > 1.9 ? 4000 : 2000;
+  if (isArea(entry) || isSettlement(entry)) return 5000;
+  return entry.importance > 1.7 ? 600 : 150;
+}
+
+/** Streets and settlements go by their proper names. A market is not the school of the same name. */
+function keysOf(entry: Entry): string[] {
+  const family = isStreet(entry) ? 'street' : isArea(entry) || isSettlement(entry) ? 'area' : '';
+  return [entry.name, ...entry.otherNames].map((name) => {
+    const words = standardWords(wordsOf(name));
+    if (!family) return words.join(' ').replace(/^(?:truong|toa nha) /, '');
+    const titles = markTitles(words, isSettlement(entry) ? 'ward' : entry.category);
+    return `${family}:${words.filter((_, at) => !titles[at]).join(' ')}`;
+  });
+}
+
+/** Groups the stretches of one street, and the several records of one place, keeping the order. */
+function mergeDuplicates(matches: Match[]): Match[][] {
+  const groups: { keys: string[]; members: Match[] }[] = [];
+  for (const match of matches) {
+    const keys = keysOf(match.entry);
+    const isClose = ({ entry }: Match): boolean =>
+      metresBetween(entry, match.entry) < Math.max(spreadOf(entry), spreadOf(match.entry));
+    const [first, ...bridged] = groups.filter(
+      (group) => group.keys.some((key) => keys.includes(key)) && group.members.some(isClose),
+    );
+    if (!first) groups.push({ keys, members: [match] });
+    else first.members.push(match, ...bridged.flatMap((group) => group.members.splice(0)));
+  }
+  return groups.map(({ members }) => members).filter((members) => members.length);
+}
