@@ -17,3 +17,15 @@ export function metresBetween(a: LatLng, b: LatLng): number {
 /** The great-circle distance to the nearest 0.1 km, as fares use it. */
 export const kmBetween = (a: LatLng, b: LatLng): number =>
   Math.round(metresBetween(a, b) / 100) / 10;
+
+/** Whether a polygon holds the point. Each ring, outer or hole, is lng, lat, lng, lat… */
+export function isInRings({ lat, lng }: LatLng, rings: readonly ArrayLike<number>[]): boolean {
+  let inside = false;
+  for (const ring of rings)
+    for (let a = 0, b = ring.length - 2; a < ring.length; b = a, a += 2) {
+      const share = (lat - ring[a + 1]!) / (ring[b + 1]! - ring[a + 1]!);
+      const crosses = ring[a + 1]! > lat !== ring[b + 1]! > lat;
+      if (crosses && lng < ring[a]! + share * (ring[b]! - ring[a]!)) inside = !inside;
+    }
+  return inside;
+}

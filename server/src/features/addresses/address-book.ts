@@ -1,7 +1,9 @@
 import type { FoundAddress, LatLng } from '@multiservice/domain';
+import { startThread } from '../../shared/thread';
 import { bundledGazetteer } from './bundled-gazetteer';
+import type * as PackService from './pack/pack-service';
 import { PinNames } from './pin-names';
-import { AddressSearch } from './search';
+import { AddressSearch } from './search/search';
 
 export interface AddressBook {
   /** Which data is in use, for the start-up line. */
@@ -32,6 +34,26 @@ function openBundled(): AddressBook {
   };
 }
 
-export async function openAddressBook(_mapDataDir: string | undefined): Promise<AddressBook> {
-  return openBundled();
+/** The heap is held small, so that what is left over from reading the pack is soon given back. */
+const HEAP_LIMITS = { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 512 };
+
+async function openPack(dir: string): Promise<AddressBook> {
+  const module = new URL('./pack/pack-service.ts', import.meta.url);
+  const { service, close } = startThread<typeof PackService>(module, HEAP_LIMITS);
+  try {
+    return {
+      description: await service.load(dir),
+      search: (query, near) => service.search(query, near),
+      reverse: (point) => service.reverse(point),
+      areaOf: (point) => service.areaOf(point),
+      close,
+    };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }
+
+/** Rejects, naming the file, when the map pack is missing or damaged. */
+export const openAddressBook = async (mapDataDir: string | undefined): Promise<AddressBook> =>
+  mapDataDir ? openPack(mapDataDir) : openBundled();

@@ -1,6 +1,6 @@
 import { METRES_PER_DEGREE, type LatLng } from '@multiservice/domain';
 import type { AreaMentions } from './area-index';
-import { isStreet, type Entry } from './gazetteer';
+import { isStreet, type Entry } from '../gazetteer';
 import type { NameIndex } from './name-index';
 import { matchName, MAX_COST } from './name-match';
 import type { Reading, TypedNumber } from './query';

@@ -1,21 +1,13 @@
-import {
-  kmBetween,
-  MAX_QUERY_LENGTH,
-  metresBetween,
-  type FoundAddress,
-  type LatLng,
-} from '@multiservice/domain';
+import { kmBetween, MAX_QUERY_LENGTH, type FoundAddress, type LatLng } from '@multiservice/domain';
 import { AreaIndex } from './area-index';
-import { foundAt, foundEntry } from './found-address';
-import { isArea, isSettlement, isStreet, type Entry, type Gazetteer } from './gazetteer';
+import { foundAt, foundEntry } from '../found-address';
+import type { Gazetteer } from '../gazetteer';
+import { mergeDuplicates } from './duplicates';
 import { HouseNumbers } from './house-numbers';
-import { markTitles } from './kinds';
 import { NameIndex } from './name-index';
-import { standardWords } from './phrases';
 import { looserReadingsOf, readingsOf, type Reading } from './query';
 import { Ranking, type Match } from './ranking';
 import { Vocabulary, type Term } from './vocabulary';
-import { wordsOf } from './words';
 
 const MAX_RESULTS = 8;
 
@@ -69,38 +61,4 @@ export class AddressSearch {
     const found = foundAt(point, `${number.text} ${entry.name}`, ward.line);
     return exact ? found : { ...found, needsPin: true };
   }
-}
-
-/** How far apart two entries of one name can be and still be the same thing. */
-function spreadOf(entry: Entry): number {
-  if (isStreet(entry)) return entry.importance > 1.9 ? 4000 : 2000;
-  if (isArea(entry) || isSettlement(entry)) return 5000;
-  return entry.importance > 1.7 ? 600 : 150;
-}
-
-/** Streets and settlements go by their proper names. A market is not the school of the same name. */
-function keysOf(entry: Entry): string[] {
-  const family = isStreet(entry) ? 'street' : isArea(entry) || isSettlement(entry) ? 'area' : '';
-  return [entry.name, ...entry.otherNames].map((name) => {
-    const words = standardWords(wordsOf(name));
-    if (!family) return words.join(' ').replace(/^(?:truong|toa nha) /, '');
-    const titles = markTitles(words, isSettlement(entry) ? 'ward' : entry.category);
-    return `${family}:${words.filter((_, at) => !titles[at]).join(' ')}`;
-  });
-}
-
-/** Groups the stretches of one street, and the several records of one place, keeping the order. */
-function mergeDuplicates(matches: Match[]): Match[][] {
-  const groups: { keys: string[]; members: Match[] }[] = [];
-  for (const match of matches) {
-    const keys = keysOf(match.entry);
-    const isClose = ({ entry }: Match): boolean =>
-      metresBetween(entry, match.entry) < Math.max(spreadOf(entry), spreadOf(match.entry));
-    const [first, ...bridged] = groups.filter(
-      (group) => group.keys.some((key) => keys.includes(key)) && group.members.some(isClose),
-    );
-    if (!first) groups.push({ keys, members: [match] });
-    else first.members.push(match, ...bridged.flatMap((group) => group.members.splice(0)));
-  }
-  return groups.map(({ members }) => members).filter((members) => members.length);
 }

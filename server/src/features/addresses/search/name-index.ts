@@ -1,4 +1,5 @@
-import type { Entry } from './gazetteer';
+import { IntList } from '../../../shared/int-list';
+import type { Entry } from '../gazetteer';
 import { kindWordsOf, markTitles } from './kinds';
 import { standardWords } from './phrases';
 import type { Term, Vocabulary } from './vocabulary';
@@ -27,16 +28,11 @@ export class NameIndex {
   private readonly postingStarts: Int32Array;
 
   constructor(entries: readonly Entry[], vocabulary: Vocabulary) {
-    let tokens = new Int32Array(1 << 14);
-    let length = 0;
-    const starts = [0];
-    const put = (word: string, role: number): void => {
-      if (length === tokens.length) {
-        const full = tokens;
-        (tokens = new Int32Array(length * 2)).set(full);
-      }
-      tokens[length++] = (vocabulary.add(word) << 2) | role;
-    };
+    const tokens = new IntList();
+    const starts = new IntList();
+    const put = (word: string, role: number): void =>
+      tokens.push((vocabulary.add(word) << 2) | role);
+    starts.push(0);
     for (const entry of entries) {
       const street = entry.street ? standardWords(wordsOf(`${entry.number} ${entry.street}`)) : [];
       for (const words of [entry.name, ...entry.otherNames].flatMap(spellingsOf)) {
@@ -46,12 +42,12 @@ export class NameIndex {
         for (const word of kindWordsOf(entry.category)) put(word, Role.kind);
         for (const word of street) put(word, Role.street);
         this.owners.push(entry);
-        starts.push(length);
+        starts.push(tokens.length);
       }
     }
-    this.tokens = tokens.slice(0, length);
-    this.starts = Int32Array.from(starts);
-    this.postings = new Int32Array(length);
+    this.tokens = tokens.filled();
+    this.starts = starts.filled();
+    this.postings = new Int32Array(tokens.length);
     this.postingStarts = new Int32Array(vocabulary.size + 1);
     this.fillPostings();
   }

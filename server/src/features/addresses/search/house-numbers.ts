@@ -1,5 +1,5 @@
 import { metresBetween, type LatLng } from '@multiservice/domain';
-import { addTo, type Entry, type Gazetteer } from './gazetteer';
+import { addTo, type Entry, type Gazetteer } from '../gazetteer';
 import { pathOf, type TypedNumber } from './query';
 import { streetKeyOf } from './words';
 

@@ -1,5 +1,5 @@
 import { metresBetween } from '@multiservice/domain';
-import { addTo, type Area, type Entry, type Ward } from './gazetteer';
+import { addTo, type Area, type Entry, type Ward } from '../gazetteer';
 import { AREA_TITLES } from './kinds';
 import { COSTS } from './name-match';
 import { hasDigit, standardWords } from './phrases';
@@ -62,12 +62,16 @@ function nextDoor(entry: Entry, costs: Map<Ward, number>): number {
   return Infinity;
 }
 
+/** The city's old name is also that of one of its wards today, which a title tells apart. */
+const withNicknames = (area: Area): Area[] =>
+  area.name.endsWith(' Hồ Chí Minh') ? [area, { ...area, name: 'Thành phố Sài Gòn' }] : [area];
+
 /** Recognises wards, districts and provinces among a query's terms. */
 export class AreaIndex {
   private readonly byFirstWord = new Map<number, AreaName[]>();
 
   constructor(areas: readonly Area[], vocabulary: Vocabulary) {
-    for (const { name, wards } of areas) {
+    for (const { name, wards } of areas.flatMap(withNicknames)) {
       const words = standardWords(wordsOf(name));
       const titleLength = TITLED.test(name) ? (AREA_TITLES.at(words, 0)?.words.length ?? 0) : 0;
       const proper = words.slice(titleLength).map((word) => word.replace(/^0+(?=\d)/, ''));

@@ -1,4 +1,4 @@
-import { isStreet } from './gazetteer';
+import { isStreet } from '../gazetteer';
 import { Role, roleIn, wordIn, type IndexedName } from './name-index';
 import { Fit, type Term } from './vocabulary';
 
