@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { Shell } from './navigation/Shell';
+import { Providers } from './redux/Providers';
+import { openStore } from './redux/store';
+
+const opened = openStore();
+
+export const App = (): ReactElement => (
+  <Providers {...opened}>
+    <Shell />
+  </Providers>
+);

@@ -1,0 +1,34 @@
+import type { Role } from '@multiservice/domain';
+import type { ComponentType } from 'react';
+import type { StackParams, TabName } from '../shared/routes';
+
+/** A tab that is not listed here is left out of the bar. */
+export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
+  // Customers
+  // Drivers
+  // Merchants
+  // Businesses
+  // Admins
+  // Money and history
+  // Everyone
+};
+
+/** The screens that cover the tab bar, for a user with a profile. */
+export const STACK_SCREENS: Partial<Record<keyof StackParams, ComponentType>> = {
+  // Trips
+  // Jobs
+  // Shops
+  // Bookings
+  // Money and history
+  // Account
+};
+
+/** The screens before there is a profile. */
+export const ENTRY_SCREENS: Partial<Record<'SignIn' | 'ProfileSetup', ComponentType>> = {};
+
+/** Mounted above the screens for as long as a user of one of these roles is signed in. */
+export const ALWAYS_ON: { roles: readonly Role[]; Component: ComponentType }[] = [
+  // Customers
+  // Providers
+  // Everyone
+];

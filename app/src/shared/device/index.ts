@@ -1,0 +1,4 @@
+export * from './connection';
+export * from './foreground';
+export * from './ids';
+export * from './location';

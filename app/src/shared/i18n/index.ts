@@ -1,0 +1,4 @@
+export { useCommon } from './common';
+export { defineStrings } from './define-strings';
+export { useFormat } from './format';
+export * from './language';

@@ -1,0 +1,3 @@
+export { useServerEvent, useSocketConnected } from './hooks';
+export { emit, emitWithAck, onServerEvent } from './socket';
+export { useServerSync } from './use-server-sync';

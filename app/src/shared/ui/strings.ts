@@ -1,0 +1,36 @@
+import { defineStrings } from '../i18n';
+
+export const useStrings = defineStrings({
+  en: {
+    stars: { one: '1 star', other: '{count} stars' },
+    rated: 'Rated {average} of 5',
+    unrated: 'New',
+    more: 'More: {name}',
+    fewer: 'Fewer: {name}',
+    clear: 'Clear',
+    offlineHint: 'This will load when you are back online.',
+    choosePhoto: 'Choose a photo',
+    changePhoto: 'Change the photo',
+    takePhoto: 'Take a photo',
+    cameraDenied: 'Allow the camera in the settings, or choose a photo',
+    discardTitle: 'Discard your changes?',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  vi: {
+    stars: '{count} sao',
+    rated: 'Đánh giá {average} trên 5',
+    unrated: 'Mới',
+    more: 'Thêm: {name}',
+    fewer: 'Bớt: {name}',
+    clear: 'Xóa chữ',
+    offlineHint: 'Nội dung sẽ hiện khi có mạng trở lại.',
+    choosePhoto: 'Chọn ảnh',
+    changePhoto: 'Đổi ảnh',
+    takePhoto: 'Chụp ảnh',
+    cameraDenied: 'Hãy cho phép dùng máy ảnh trong cài đặt, hoặc chọn ảnh có sẵn',
+    discardTitle: 'Bỏ các thay đổi?',
+    discard: 'Bỏ thay đổi',
+    keepEditing: 'Sửa tiếp',
+  },
+});
