@@ -77,7 +77,9 @@ export async function writeRoads(job: Job, wardAt: WardAt, maxLanes: number): Pr
       pieces.push({ edge: edges.length, name, wardCode: ward.code, roadClass, lengthM, line });
     }
     const file = FILE_OF_PROVINCE[ward?.province.code ?? ''] ?? OTHER_FILE;
-    edges.push({ road, from, to, file, lengthM, polyline: encodeLine(line.map(latLng)) });
+    // Built a letter at a time, the text would be held as a chain of pieces, many times its size.
+    const polyline = Buffer.from(encodeLine(line.map(latLng))).toString();
+    edges.push({ road, from, to, file, lengthM, polyline });
   }
   if (!edges.some(({ road }) => road.drivable)) {
     throw new Error('The extract has no roads for cars. Use one that has not been filtered.');

@@ -1,7 +1,14 @@
 import { tidy } from '../names';
 import type { Job } from '../osmium';
 import { geoJsonWriter, positionCells, writeCsv } from '../pack-writer';
-import { contains, geometryOf, pointInside, simplifiedOutline, squareMetres } from '../shapes';
+import {
+  contains,
+  geometryOf,
+  least,
+  pointInside,
+  simplifiedOutline,
+  squareMetres,
+} from '../shapes';
 import { closedOutline, readBoundaries, type Boundary } from './boundaries';
 import { listProvinces, provinceAt, type Province } from './provinces';
 import type { Ward } from './ward-map';
@@ -28,6 +35,19 @@ function toWard(boundary: Boundary, provinces: Province[]): Ward[] {
   return [{ code: boundary.id, name, fullName, englishName, province, outline, position }];
 }
 
+/** No boundary runs between the wards whose province was guessed, so the commonest guess is for all. */
+function settleGuessedProvince(job: Job, wards: Ward[]): void {
+  const guessed = wards.filter(({ province }) => !province.boundary);
+  const guesses = guessed.map(({ province }) => province);
+  const province = least(
+    new Set(guesses),
+    (one) => -guesses.filter((guess) => guess === one).length,
+  );
+  if (!province) return;
+  for (const ward of guessed) ward.province = province;
+  job.report(`  No boundary for ${province.name}: it was chosen by its nearest city`);
+}
+
 /** The extract's wards, whole ones first, each with its relation's id for a code. */
 export async function readWards(job: Job): Promise<Ward[]> {
   const boundaries = await readBoundaries(job);
@@ -50,9 +70,7 @@ export async function readWards(job: Job): Promise<Ward[]> {
   }
 
   job.report(`  ${wards.length} wards, ${cut.length} of them cut by the edge of the extract`);
-  for (const { name, boundary } of new Set(wards.map(({ province }) => province))) {
-    if (!boundary) job.report(`  No boundary for ${name}: it was chosen by its nearest city`);
-  }
+  settleGuessedProvince(job, wards);
   return wards;
 }
 

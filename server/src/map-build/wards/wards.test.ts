@@ -57,12 +57,14 @@ test('a city extract keeps its cut wards, each on its own side of a cut province
 });
 
 // prettier-ignore
-test('an extract from the middle of a province takes the nearest city’s, and says so', async () => {
+test('an extract from the middle of a province is given one province, and the build says so', async () => {
   const osm = new Extract();
   osm.boundary(6, 'Phường Giữa', [osm.box([0, 0], [10, 10])]);
+  osm.boundary(6, 'Phường Kế Bên', [osm.box([10, 0], [20, 10])]);
+  osm.boundary(6, 'Phường Gần Biên Hòa', [osm.box([100, 120], [110, 130])]);
   osm.way([[1, 1], [5, 1]], { highway: 'primary' });
   const pack = await build(osm);
-  expect(pack.rows('wards.csv')).toMatchObject([{ province_code: '79' }]);
+  expect(pack.rows('wards.csv').map((ward) => ward.province_code)).toEqual(['79', '79', '79']);
   expect(pack.progress.join()).toContain('No boundary for Hồ Chí Minh');
 });
 
