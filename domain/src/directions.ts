@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { latLngQuery } from './fields';
+import { mapTile, tileAddress } from './map-tile';
 import { route } from './route';
 import { VEHICLE_CLASSES } from './vocabulary';
 
@@ -29,5 +30,13 @@ export const directionRoutes = {
       vehicleClass: z.enum(VEHICLE_CLASSES).default('car4'),
     }),
     reply: directions,
+  }),
+  mapTile: route({
+    method: 'GET',
+    path: '/map/tiles/:z/:x/:y',
+    summary: "One square of the browser's base map",
+    access: 'session',
+    params: tileAddress,
+    reply: mapTile,
   }),
 };

@@ -7,6 +7,7 @@ export * from './events';
 export * from './fare';
 export * from './fields';
 export * from './geometry';
+export * from './map-tile';
 export * from './messages';
 export * from './money';
 export * from './notices';

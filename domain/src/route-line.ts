@@ -30,14 +30,19 @@ export interface RouteTrace {
   durationS: number;
 }
 
-export function traceRoute(directions: Directions): RouteTrace {
-  const points = polyline.decode(directions.polyline).map(([lat, lng]) => ({ lat, lng }));
+export function traceLine(points: LatLng[], durationS: number): RouteTrace {
   let lengthM = 0;
   const reachedM = points.map(
     (point, index) => (lengthM += metresBetween(points[index - 1] ?? point, point)),
   );
-  return { points, reachedM, lengthM, durationS: directions.durationS };
+  return { points, reachedM, lengthM, durationS };
 }
+
+export const traceRoute = (directions: Directions): RouteTrace =>
+  traceLine(
+    polyline.decode(directions.polyline).map(([lat, lng]) => ({ lat, lng })),
+    directions.durationS,
+  );
 
 /** How far along a segment from (x, y), by (dx, dy), it comes closest to the origin: 0 to 1. */
 export function closestShare(x: number, y: number, dx: number, dy: number): number {
@@ -79,7 +84,7 @@ export function progressAlong(trace: RouteTrace, position: LatLng): RouteProgres
   };
 }
 
-export const pointBetween = (a: LatLng, b: LatLng, share: number): LatLng => ({
+const pointBetween = (a: LatLng, b: LatLng, share: number): LatLng => ({
   lat: a.lat + (b.lat - a.lat) * share,
   lng: a.lng + (b.lng - a.lng) * share,
 });
@@ -92,11 +97,13 @@ export function pointAlong({ points, reachedM }: RouteTrace, metres: number): La
   return pointBetween(points[next - 1]!, points[next]!, share);
 }
 
-/** The route's last `remainingM` metres. */
-export function lineAhead(trace: RouteTrace, remainingM: number): LatLng[] {
-  const passedM = trace.lengthM - remainingM;
+/** The route from where `remainingM` are left of it, to its end or to where `untilM` are left. */
+export function lineAhead(trace: RouteTrace, remainingM: number, untilM = 0): LatLng[] {
+  const { points, reachedM, lengthM } = trace;
+  const [startM, endM] = [lengthM - remainingM, lengthM - untilM];
   return [
-    pointAlong(trace, passedM),
-    ...trace.points.filter((_, index) => trace.reachedM[index]! > passedM),
+    pointAlong(trace, startM),
+    ...points.filter((_, index) => reachedM[index]! > startM && reachedM[index]! < endM),
+    pointAlong(trace, endM),
   ];
 }

@@ -1,0 +1,42 @@
+import type { MapStyleElement } from 'react-native-maps';
+
+/** Quiet slate, so that the route and the markers are the only strong colours on the map. */
+export const MAP_COLOURS = {
+  land: '#EBEFF4',
+  water: '#B3D7F5',
+  green: '#CDEBD3',
+  airport: '#DFE3F0',
+  runway: '#C6CDE0',
+  rail: '#B8C2D1',
+  street: '#FFFFFF',
+  streetEdge: '#D5DCE6',
+  highway: '#FDF0C8',
+  highwayEdge: '#EBD294',
+  halo: '#FFFFFF',
+  townName: '#1E293B',
+  name: '#526077',
+  waterName: '#1F5E94',
+  route: '#2563EB',
+  routeEdge: '#1E40AF',
+  pickup: '#10B981',
+  dropoff: '#EF4444',
+  vehicle: '#0F172A',
+  glass: '#93C5FD',
+};
+
+const paint = (featureType: string, elementType: string, color: string): MapStyleElement => ({
+  featureType,
+  elementType,
+  stylers: [{ color }],
+});
+
+export const GOOGLE_MAP_STYLE: MapStyleElement[] = [
+  paint('landscape', 'geometry.fill', MAP_COLOURS.land),
+  paint('water', 'geometry', MAP_COLOURS.water),
+  paint('poi.park', 'geometry', MAP_COLOURS.green),
+  paint('road', 'geometry.fill', MAP_COLOURS.street),
+  paint('road', 'geometry.stroke', MAP_COLOURS.streetEdge),
+  paint('road.highway', 'geometry.fill', MAP_COLOURS.highway),
+  paint('road.highway', 'geometry.stroke', MAP_COLOURS.highwayEdge),
+  { featureType: 'poi.business', stylers: [{ visibility: 'off' }] },
+];
