@@ -1,0 +1,5 @@
+export { AddressField, AddressInput } from './AddressInput';
+export { AddressPicker } from './AddressPicker';
+export { LocationNote } from './LocationNote';
+export { nameOf, useAddressAt } from './places';
+export { KnownPlaces, PlaceResults, useAddressSearch } from './suggestions';
