@@ -20,21 +20,22 @@ function polygonsOf(geometry: Geometry): Position[][][] {
 }
 
 function outlineOf(ward: Ward, polygon: Position[][]): Outline {
-  const outline = { ward, west: 180, south: 90, east: -180, north: -90 };
+  const lngs = polygon[0]!.map((point) => point[0]!);
+  const lats = polygon[0]!.map((point) => point[1]!);
   const rings = polygon.map((points) => {
     const ring = new Float32Array(points.length * 2);
-    points.forEach(([lng = NaN, lat = NaN], index) => {
-      ring[index * 2] = lng;
-      ring[index * 2 + 1] = lat;
-      outline.west = Math.min(outline.west, lng);
-      outline.south = Math.min(outline.south, lat);
-      outline.east = Math.max(outline.east, lng);
-      outline.north = Math.max(outline.north, lat);
-    });
+    for (let at = 0; at < ring.length; at++) ring[at] = points[at >> 1]![at & 1]!;
     return ring;
   });
-  return { ...outline, rings };
+  const [west, east] = rangeOf(lngs);
+  const [south, north] = rangeOf(lats);
+  return { ward, west, south, east, north, rings };
 }
+
+const rangeOf = (values: number[]): [number, number] => [
+  values.reduce((a, b) => Math.min(a, b)),
+  values.reduce((a, b) => Math.max(a, b)),
+];
 
 export class WardOutlines {
   private readonly outlines: Outline[];

@@ -1,10 +1,10 @@
-import { metresBetween } from '@multiservice/domain';
+import { METRES_PER_DEGREE, metresBetween } from '@multiservice/domain';
 import { addTo, type Area, type Entry, type Ward } from '../gazetteer';
 import { AREA_TITLES } from './kinds';
 import { COSTS } from './name-match';
 import { hasDigit, standardWords } from './phrases';
 import { Fit, type Term, type Vocabulary } from './vocabulary';
-import { wordsOf } from './words';
+import { rememberingWordsOf } from './words';
 
 /** "Quận 1" is surely an area, while a bare "Bình Thạnh" may be the end of a name. */
 const UNTITLED_COST = 0.3;
@@ -13,6 +13,7 @@ const UNFINISHED_COST = 1.2;
 /** People misplace borders, and a street's point may lie just across one. */
 const NEXT_DOOR_COST = 2.2;
 const NEXT_DOOR_M = 1500;
+const NEXT_DOOR_DEGREES = NEXT_DOOR_M / METRES_PER_DEGREE;
 const MAX_WARDS_FOR_NEXT_DOOR = 30;
 
 const ENGLISH_TITLES = new Set(['ward', 'commune', 'district', 'city', 'town', 'province']);
@@ -25,41 +26,67 @@ interface AreaName {
   wards: readonly Ward[];
 }
 
-/** Terms that name an area, up to but not including `end`, and the cost of each ward meant. */
-interface Mention {
-  end: number;
-  costs: Map<Ward, number>;
-}
+/** The wards that a run of terms can mean, each at its cost. */
+class Mention {
+  readonly costs = new Map<Ward, number>();
+  leastCost = Infinity;
+  private south = 90;
+  private north = -90;
 
-/** The areas that the rest of a query names, from each of its terms on. */
-export class AreaMentions {
-  constructor(private readonly from: Mention[][]) {}
-
-  /** Whether every term from `start` on can be read as the name of an area. */
-  explain(start: number): boolean {
-    return this.from[start]?.some(({ end }) => this.explain(end)) ?? true;
+  add(wards: readonly Ward[], cost: number): void {
+    // "Bình Chánh" is a district, so it is no slip for "Bình Thạnh".
+    if (cost >= COSTS.slip && this.leastCost < 1 && this.costs.size > 2) return;
+    this.leastCost = Math.min(this.leastCost, cost);
+    for (const ward of wards) {
+      this.costs.set(ward, Math.min(cost, this.costs.get(ward) ?? Infinity));
+      this.south = Math.min(this.south, ward.lat - NEXT_DOOR_DEGREES);
+      this.north = Math.max(this.north, ward.lat + NEXT_DOOR_DEGREES);
+    }
   }
 
-  /** The cost of the entry lying in all the areas named from `start` on. Infinite if it does not. */
-  costFor(entry: Entry, start: number): number {
-    const mentions = this.from[start];
-    if (!mentions) return 0;
+  costFor(entry: Entry): number {
+    if (
+      entry.lat < this.south ||
+      entry.lat > this.north ||
+      this.costs.size > MAX_WARDS_FOR_NEXT_DOOR
+    )
+      return this.costs.get(entry.ward) ?? Infinity;
+    return this.costs.get(entry.ward) ?? this.nextDoorCost(entry);
+  }
+
+  private nextDoorCost(entry: Entry): number {
+    for (const ward of this.costs.keys())
+      if (
+        Math.abs(ward.lat - entry.lat) < NEXT_DOOR_DEGREES &&
+        metresBetween(ward, entry) < NEXT_DOOR_M
+      )
+        return this.costs.get(ward)! + NEXT_DOOR_COST;
+    return Infinity;
+  }
+}
+
+/** The end of a query, from the term at `start` on, read as a chain of areas. */
+export class NamedAreas {
+  readonly leastCost: number;
+
+  constructor(
+    readonly start: number,
+    private readonly ways: { first: Mention; rest?: NamedAreas }[],
+  ) {
+    this.leastCost = Math.min(
+      ...ways.map(({ first, rest }) => first.leastCost + (rest?.leastCost ?? 0)),
+    );
+  }
+
+  /** Infinite for an entry that is not in all of the areas. */
+  costFor(entry: Entry): number {
     let best = Infinity;
-    for (const { end, costs } of mentions) {
-      const rest = this.costFor(entry, end);
-      if (rest < best)
-        best = Math.min(best, rest + (costs.get(entry.ward) ?? nextDoor(entry, costs)));
+    for (const { first, rest } of this.ways) {
+      const cost = first.costFor(entry);
+      if (cost < best) best = Math.min(best, cost + (rest ? rest.costFor(entry) : 0));
     }
     return best;
   }
-}
-
-function nextDoor(entry: Entry, costs: Map<Ward, number>): number {
-  if (costs.size > MAX_WARDS_FOR_NEXT_DOOR) return Infinity;
-  for (const [ward, cost] of costs)
-    if (Math.abs(ward.lat - entry.lat) < 0.02 && metresBetween(ward, entry) < NEXT_DOOR_M)
-      return cost + NEXT_DOOR_COST;
-  return Infinity;
 }
 
 /** The city's old name is also that of one of its wards today, which a title tells apart. */
@@ -71,6 +98,7 @@ export class AreaIndex {
   private readonly byFirstWord = new Map<number, AreaName[]>();
 
   constructor(areas: readonly Area[], vocabulary: Vocabulary) {
+    const wordsOf = rememberingWordsOf();
     for (const { name, wards } of areas.flatMap(withNicknames)) {
       const words = standardWords(wordsOf(name));
       const titleLength = TITLED.test(name) ? (AREA_TITLES.at(words, 0)?.words.length ?? 0) : 0;
@@ -83,23 +111,25 @@ export class AreaIndex {
     }
   }
 
-  mentionsIn(terms: readonly Term[]): AreaMentions {
+  /** Each ending of the query that names only areas, shortest first. The first term starts none. */
+  endingsOf(terms: readonly Term[]): NamedAreas[] {
     const texts = terms.map(({ text }) => text);
-    const from = terms.map((_, start) => {
-      const byEnd = new Map<number, Map<Ward, number>>();
-      const note = (end: number, wards: readonly Ward[], cost: number): void => {
-        const after = ENGLISH_TITLES.has(texts[end]!) ? end + 1 : end;
-        const costs = byEnd.get(after) ?? new Map<Ward, number>();
-        for (const ward of wards) costs.set(ward, Math.min(cost, costs.get(ward) ?? Infinity));
-        byEnd.set(after, costs);
+    const endings = new Map<number, NamedAreas>();
+    for (let start = terms.length - 1; start > 0; start--) {
+      const byEnd = new Map<number, Mention>();
+      const note = (nameEnd: number, wards: readonly Ward[], cost: number): void => {
+        const end = ENGLISH_TITLES.has(texts[nameEnd]!) ? nameEnd + 1 : nameEnd;
+        if (end < terms.length && !endings.has(end)) return;
+        if (!byEnd.has(end)) byEnd.set(end, new Mention());
+        byEnd.get(end)!.add(wards, cost);
       };
-      // A query opens with what it seeks, so its first term starts no area.
-      if (start) this.findNames(terms, start, '', note);
-      const title = start ? AREA_TITLES.at(texts, start)?.words : undefined;
+      this.findNames(terms, start, '', note);
+      const title = AREA_TITLES.at(texts, start)?.words;
       if (title) this.findNames(terms, start + title.length, title[0]!, note);
-      return [...byEnd].map(([end, costs]) => ({ end, costs }));
-    });
-    return new AreaMentions(from);
+      const ways = [...byEnd].map(([end, first]) => ({ first, rest: endings.get(end) }));
+      if (ways.length) endings.set(start, new NamedAreas(start, ways));
+    }
+    return [...endings.values()];
   }
 
   private findNames(
@@ -108,6 +138,7 @@ export class AreaIndex {
     title: string,
     note: (end: number, wards: readonly Ward[], cost: number) => void,
   ): void {
+    const found: [end: number, wards: readonly Ward[], cost: number][] = [];
     for (const word of terms[start]?.words ?? [])
       for (const name of this.byFirstWord.get(word) ?? []) {
         const sameTitle = title !== '' && name.title.startsWith(title);
@@ -115,8 +146,9 @@ export class AreaIndex {
         const cost = spellingCost(name.words, terms, start);
         const titleCost = sameTitle ? 0 : title ? OTHER_TITLE_COST : UNTITLED_COST;
         const end = Math.min(terms.length, start + name.words.length);
-        if (cost <= COSTS.slip) note(end, name.wards, cost + titleCost);
+        if (cost <= COSTS.slip) found.push([end, name.wards, cost + titleCost]);
       }
+    for (const match of found.sort((a, b) => a[2] - b[2])) note(...match);
   }
 }
 
@@ -125,10 +157,10 @@ const TITLED = /^(?:phường|xã|đặc khu|thị trấn|quận|huyện|thị x
 
 function spellingCost(words: readonly number[], terms: readonly Term[], start: number): number {
   let cost = 0;
-  for (const [index, word] of words.entries()) {
+  for (let index = 0; index < words.length; index++) {
     const term = terms[start + index];
     if (!term) return cost + UNFINISHED_COST;
-    const fit = term.fits[word];
+    const fit = term.fits[words[index]!];
     if (!fit || (fit === Fit.slip && words.length === 1 && term.text.length < 5)) return Infinity;
     if (fit !== Fit.exact) cost += fit === Fit.slip ? COSTS.slip : COSTS.begun;
   }

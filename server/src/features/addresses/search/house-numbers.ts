@@ -1,7 +1,7 @@
 import { metresBetween, type LatLng } from '@multiservice/domain';
 import { addTo, type Entry, type Gazetteer } from '../gazetteer';
 import { pathOf, type TypedNumber } from './query';
-import { streetKeyOf } from './words';
+import { remembering, streetKeyOf } from './words';
 
 /** A stretch is one ward's part of a street, so its houses are rarely farther from its point. */
 const STRETCH_REACH_M = 1500;
@@ -25,13 +25,14 @@ export class HouseNumbers {
   private readonly alleys = new Map<string, Door[]>();
 
   constructor({ houseNumbers, entries }: Gazetteer) {
-    for (const house of houseNumbers) addTo(this.houses, streetKeyOf(house.street), house);
+    const keyOf = remembering(streetKeyOf);
+    for (const house of houseNumbers) addTo(this.houses, keyOf(house.street), house);
     for (const entry of entries) {
-      if (entry.number && entry.street) addTo(this.houses, streetKeyOf(entry.street), entry);
+      if (entry.number && entry.street) addTo(this.houses, keyOf(entry.street), entry);
       const [, number, street] =
         (entry.category === 'alley' && NUMBERED_ALLEY.exec(entry.name)) || [];
       if (number && street)
-        addTo(this.alleys, streetKeyOf(street), { number, lat: entry.lat, lng: entry.lng });
+        addTo(this.alleys, keyOf(street), { number, lat: entry.lat, lng: entry.lng });
     }
   }
 

@@ -3,22 +3,31 @@ import { PhraseTable } from './phrases';
 
 /** What may be typed for a thing of this category, though its name does not say so. */
 // prettier-ignore
-const KIND_WORDS: Record<string, string> = {
-  street: 'duong pho dai lo', alley: 'hem ngo kiet ngach', airport: 'san bay quoc te',
-  airport_terminal: 'nha ga terminal', station: 'nha ga tau', bus_station: 'ben xe khach',
-  bus_stop: 'tram xe buyt', ferry: 'ben pha tau', market: 'cho', supermarket: 'sieu thi',
-  mall: 'trung tam thuong mai sieu thi toa nha mall', building: 'toa nha chung cu tower',
-  hospital: 'benh vien', clinic: 'phong kham', pharmacy: 'nha thuoc', university: 'truong dai hoc',
-  school: 'truong', hotel: 'khach san', restaurant: 'nha hang quan an', cafe: 'quan ca phe',
-  bar: 'quan bar', bank: 'ngan hang', fuel: 'cay xang', post: 'buu dien', park: 'cong vien',
-  lake: 'ho', island: 'dao', attraction: 'khu du lich', neighbourhood: 'khu do thi',
-  village: 'thon lang ap', town: 'thanh pho thi tran', city: 'thanh pho city',
-  province: 'thanh pho tinh city province', district: 'quan huyen district', ward: 'phuong xa ward',
+const KINDS: Record<string, string> = {
+  street: 'duong|pho|dai lo', alley: 'hem|ngo|kiet|ngach', airport: 'san bay quoc te|san bay',
+  airport_terminal: 'nha ga|terminal', station: 'nha ga|ga tau|ga', bus_station: 'ben xe khach|ben xe',
+  bus_stop: 'tram xe buyt', ferry: 'ben pha|ben tau|pha', market: 'cho', supermarket: 'sieu thi',
+  mall: 'trung tam thuong mai|sieu thi|toa nha|mall', building: 'toa nha|chung cu|tower',
+  hospital: 'benh vien', clinic: 'phong kham', pharmacy: 'nha thuoc',
+  university: 'truong dai hoc|dai hoc', school: 'truong', hotel: 'khach san',
+  restaurant: 'nha hang|quan an', cafe: 'quan ca phe|ca phe', bar: 'quan bar|bar',
+  bank: 'ngan hang', fuel: 'cay xang', post: 'buu dien', park: 'cong vien', lake: 'ho',
+  island: 'dao', attraction: 'khu du lich', neighbourhood: 'khu do thi', village: 'thon|lang|ap',
+  town: 'thanh pho|thi tran', city: 'thanh pho|city', province: 'thanh pho|tinh|city|province',
+  district: 'quan|huyen|district', ward: 'phuong|xa|ward',
 };
 
-const kindWords = new Map(Object.entries(KIND_WORDS).map(([key, text]) => [key, text.split(' ')]));
+/** These words are too often the start of a name to be taken for "any of these near me". */
+const NOT_BROWSED = ['street', 'alley', 'village', 'town', 'city', 'province', 'district', 'ward'];
 
-export const kindWordsOf = (category: string): readonly string[] => kindWords.get(category) ?? [];
+export const kindWordsOf = (category: string): string[] =>
+  Object.hasOwn(KINDS, category) ? [...new Set(KINDS[category]!.split(/[| ]/))] : [];
+
+/** The categories that a query such as "sân bay" or "cây xăng" asks for as a whole. */
+export const categoriesCalled = (words: string): string[] =>
+  Object.keys(KINDS).filter(
+    (category) => !NOT_BROWSED.includes(category) && KINDS[category]!.split('|').includes(words),
+  );
 
 const tableOf = (phrases: string): PhraseTable<true> =>
   new PhraseTable(phrases.split(/\s*\|\s*/).map((phrase) => [phrase, true]));

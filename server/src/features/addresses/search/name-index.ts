@@ -2,99 +2,132 @@ import { IntList } from '../../../shared/int-list';
 import type { Entry } from '../gazetteer';
 import { kindWordsOf, markTitles } from './kinds';
 import { standardWords } from './phrases';
-import type { Term, Vocabulary } from './vocabulary';
-import { wordsOf } from './words';
+import { Fit, type Term, type Vocabulary } from './vocabulary';
+import { remembering, rememberingWordsOf } from './words';
 
 /** What a word does for its entry. `title` and `proper` are the two parts of the name itself. */
 export const Role = { proper: 0, title: 1, kind: 2, street: 3 } as const;
 
 /** A token is a word's number and its role in one integer. */
+const tokenOf = (word: number, role: number): number => (word << 2) | role;
 export const wordIn = (token: number): number => token >> 2;
 export const roleIn = (token: number): number => token & 3;
 
-export interface IndexedName {
-  entry: Entry;
-  /** Its tokens are `tokens[start]` up to `tokens[end]`. */
-  start: number;
-  end: number;
+/** A bit for each name: those with the term as typed, and those with it or a slip of it. */
+interface Holders {
+  sure: Int32Array;
+  loose: Int32Array;
 }
 
-/** Every spelling of every entry's names as a run of tokens, and for each word the runs with it. */
+/**
+ * Every spelling of every entry's names, numbered, as a run of tokens: the name's own words, then
+ * those for its kind and its street. For each word it lists the names that have it.
+ */
 export class NameIndex {
-  readonly tokens: Int32Array;
   private readonly owners: Entry[] = [];
+  private readonly tokens: Int32Array;
   private readonly starts: Int32Array;
+  private readonly properLengths: Int32Array;
+  /** Each is a name's number and the word's role there, packed like a token. */
   private readonly postings: Int32Array;
   private readonly postingStarts: Int32Array;
+  private readonly holders = new WeakMap<Term, Holders>();
+  private readonly openers = new WeakMap<Term, Holders>();
 
   constructor(entries: readonly Entry[], vocabulary: Vocabulary) {
-    const tokens = new IntList();
-    const starts = new IntList();
-    const put = (word: string, role: number): void =>
-      tokens.push((vocabulary.add(word) << 2) | role);
+    const [tokens, starts, properLengths] = [new IntList(), new IntList(), new IntList()];
+    const wordsOf = rememberingWordsOf();
+    const kindTokens = remembering((category) =>
+      kindWordsOf(category).map((word) => tokenOf(vocabulary.add(word), Role.kind)),
+    );
+    const streetTokens = remembering((text) =>
+      standardWords(wordsOf(text)).map((word) => tokenOf(vocabulary.add(word), Role.street)),
+    );
     starts.push(0);
-    for (const entry of entries) {
-      const street = entry.street ? standardWords(wordsOf(`${entry.number} ${entry.street}`)) : [];
-      for (const words of [entry.name, ...entry.otherNames].flatMap(spellingsOf)) {
-        markTitles(words, entry.category).forEach((isTitle, at) =>
-          put(words[at]!, isTitle ? Role.title : Role.proper),
-        );
-        for (const word of kindWordsOf(entry.category)) put(word, Role.kind);
-        for (const word of street) put(word, Role.street);
-        this.owners.push(entry);
-        starts.push(tokens.length);
-      }
-    }
+    for (const entry of entries)
+      for (const name of [entry.name, ...entry.otherNames])
+        for (const words of spellingsOf(wordsOf(name))) {
+          const titles = markTitles(words, entry.category);
+          for (let at = 0; at < words.length; at++)
+            tokens.push(tokenOf(vocabulary.add(words[at]!), titles[at] ? Role.title : Role.proper));
+          for (const token of kindTokens(entry.category)) tokens.push(token);
+          for (const token of streetTokens(entry.number)) tokens.push(token);
+          for (const token of streetTokens(entry.street)) tokens.push(token);
+          this.owners.push(entry);
+          starts.push(tokens.length);
+          properLengths.push(titles.filter((isTitle) => !isTitle).length);
+        }
     this.tokens = tokens.filled();
     this.starts = starts.filled();
+    this.properLengths = properLengths.filled();
     this.postings = new Int32Array(tokens.length);
     this.postingStarts = new Int32Array(vocabulary.size + 1);
     this.fillPostings();
   }
 
-  /** Visits each name whose tokens have a fit for every term. */
-  forEachWith(terms: readonly Term[], visit: (name: IndexedName) => void): void {
-    const [rarest, ...others] = terms
-      .map((term) => ({ term, count: this.countWith(term) }))
-      .sort((a, b) => a.count - b.count)
-      .map(({ term }) => term);
-    for (const word of rarest!.words)
-      for (let at = this.postingStarts[word]!; at < this.postingStarts[word + 1]!; at++) {
-        const name = this.postings[at]!;
-        const start = this.starts[name]!;
-        const end = this.starts[name + 1]!;
-        if (this.hasAll(others, start, end)) visit({ entry: this.owners[name]!, start, end });
+  entryOf(name: number): Entry {
+    return this.owners[name]!;
+  }
+
+  tokensOf(name: number): Int32Array {
+    return this.tokens.subarray(this.starts[name], this.starts[name + 1]);
+  }
+
+  properLengthOf(name: number): number {
+    return this.properLengths[name]!;
+  }
+
+  /** The names that have every term as typed or, if `slipped`, all but one and a slip of that. */
+  holding(terms: readonly Term[], slipped: boolean): number[] {
+    const holders = terms.map((term, at) => this.holdersOf(term, at === 0));
+    const names: number[] = [];
+    for (let block = 0; block < holders[0]!.sure.length; block++) {
+      let clean = -1;
+      let passing = -1;
+      for (let at = 0; at < holders.length && passing; at++) {
+        const { sure, loose } = holders[at]!;
+        passing = (passing & sure[block]!) | (clean & loose[block]!);
+        clean &= sure[block]!;
       }
-  }
-
-  private hasAll(terms: readonly Term[], start: number, end: number): boolean {
-    for (const { fits } of terms) {
-      let at = start;
-      while (at < end && !fits[wordIn(this.tokens[at]!)]) at++;
-      if (at === end) return false;
+      for (let bits = passing & (slipped ? ~clean : clean); bits; bits &= bits - 1)
+        names.push(block * 32 + 31 - Math.clz32(bits & -bits));
     }
-    return true;
+    return names;
   }
 
-  private countWith({ words }: Term): number {
-    const { postingStarts } = this;
-    return words.reduce((sum, word) => sum + postingStarts[word + 1]! - postingStarts[word]!, 0);
+  /** The term that opens a query must be in the name itself, or be exactly a word for its kind. */
+  private holdersOf(term: Term, opens: boolean): Holders {
+    const known = opens ? this.openers : this.holders;
+    if (known.has(term)) return known.get(term)!;
+    const { postings, postingStarts } = this;
+    const sure = new Int32Array((this.owners.length >> 5) + 1);
+    const loose = new Int32Array(sure.length);
+    for (const word of term.words) {
+      const fit = term.fits[word];
+      const bits = fit === Fit.slip ? loose : sure;
+      const lastRole = !opens ? Role.street : fit === Fit.exact ? Role.kind : Role.title;
+      for (let at = postingStarts[word]!, end = postingStarts[word + 1]!; at < end; at++) {
+        const posting = postings[at]!;
+        if (roleIn(posting) <= lastRole) bits[posting >> 7]! |= 1 << ((posting >> 2) & 31);
+      }
+    }
+    known.set(term, { sure, loose });
+    return { sure, loose };
   }
 
   private fillPostings(): void {
     const { tokens, starts, postings, postingStarts } = this;
-    for (const token of tokens) postingStarts[wordIn(token)]!++;
+    for (let at = 0; at < tokens.length; at++) postingStarts[wordIn(tokens[at]!)]!++;
     for (let word = 1; word < postingStarts.length; word++)
       postingStarts[word]! += postingStarts[word - 1]!;
     for (let name = 0; name < this.owners.length; name++)
       for (let at = starts[name]!; at < starts[name + 1]!; at++)
-        postings[--postingStarts[wordIn(tokens[at]!)]!] = name;
+        postings[--postingStarts[wordIn(tokens[at]!)]!] = tokenOf(name, roleIn(tokens[at]!));
   }
 }
 
 /** The name as written is kept too, since half of an abbreviation or English word fits only that. */
-function spellingsOf(name: string): string[][] {
-  const written = wordsOf(name);
+function spellingsOf(written: string[]): string[][] {
   if (!written.length) return [];
   const standard = standardWords(written);
   return standard.every((word, at) => word === written[at]) ? [standard] : [standard, written];

@@ -1,5 +1,5 @@
 import { isStreet } from '../gazetteer';
-import { Role, roleIn, wordIn, type IndexedName } from './name-index';
+import { Role, roleIn, wordIn, type NameIndex } from './name-index';
 import { Fit, type Term } from './vocabulary';
 
 /** What each departure from the plain name costs, in points of the search's score. */
@@ -7,8 +7,9 @@ export const COSTS = {
   slip: 3,
   begun: 0.7,
   kindWord: 0.2,
-  streetWord: 0.5,
-  streetWordLeftOut: 1.2,
+  lateTitle: 0.4,
+  street: 1,
+  streetLeftOut: 1.2,
   titleLeftOut: 0.5,
   /** For leaving out all of the proper name, and in proportion for a part. */
   nameLeftOut: 3,
@@ -23,19 +24,15 @@ export const MAX_COST = 5;
 /** Among fewer letters than this, one wrong letter makes another name. */
 const MIN_LETTERS_FOR_SLIP = 5;
 
-export interface NameMatch {
-  cost: number;
-  slips: number;
-  /** No word of the proper name was left out. */
-  whole: boolean;
-}
+/** Tokens in use are noted in the bits of one integer. */
+const MAX_TOKENS = 31;
 
+/** By role: the name itself before its kind, and its kind before its street. */
 const ROLE_PREFERENCE = [3, 3, 1, 0];
 
 /** The unused token that suits a term best: a good fit, in the name, and in step with its neighbours. */
 function bestToken(
   tokens: Int32Array,
-  { start, end }: IndexedName,
   term: Term,
   next: Term | undefined,
   previous: number,
@@ -43,10 +40,10 @@ function bestToken(
 ): number {
   let best = -1;
   let bestWorth = 0;
-  for (let at = start; at < Math.min(end, start + 31); at++) {
+  for (let at = 0; at < Math.min(tokens.length, MAX_TOKENS); at++) {
     const fit = term.fits[wordIn(tokens[at]!)];
-    if (!fit || used & (1 << (at - start))) continue;
-    const leadsOn = at + 1 < end && next?.fits[wordIn(tokens[at + 1]!)];
+    if (!fit || used & (1 << at)) continue;
+    const leadsOn = at + 1 < tokens.length && next?.fits[wordIn(tokens[at + 1]!)];
     const worth =
       (fit === Fit.slip ? 1 : 10 + fit) +
       ROLE_PREFERENCE[roleIn(tokens[at]!)]! +
@@ -68,60 +65,72 @@ function orderCost(tokens: Int32Array, from: number, to: number): number {
   return 0;
 }
 
-function leftOutCost(tokens: Int32Array, name: IndexedName, used: number): [number, boolean] {
-  let proper = 0;
-  let missed = 0;
-  let cost = 0;
-  let missedTitle = false;
-  for (let at = name.start; at < name.end && roleIn(tokens[at]!) <= Role.title; at++) {
-    const typed = used & (1 << (at - name.start));
-    if (roleIn(tokens[at]!) === Role.title) missedTitle ||= !typed;
-    else if (!typed && !proper++) [cost, missed] = [COSTS.openingLeftOut, 1];
-    else if (typed) proper++;
-    else missed++;
-  }
-  if (missedTitle && !isStreet(name.entry)) cost += COSTS.titleLeftOut;
-  return [cost + (COSTS.nameLeftOut * missed) / proper, !missed];
+/** A bit for each token that has the role. */
+function bitsOf(tokens: Int32Array, role: number): number {
+  let bits = 0;
+  for (let at = 0; at < Math.min(tokens.length, MAX_TOKENS); at++)
+    if (roleIn(tokens[at]!) === role) bits |= 1 << at;
+  return bits;
 }
 
-/** Lays the terms over a name's tokens. Gives nothing when they are not plausibly that name. */
+const countOf = (bits: number): number => (bits ? 1 + countOf(bits & (bits - 1)) : 0);
+const lowestOf = (bits: number): number => bits & -bits;
+
+function properLeftOutCost(tokens: Int32Array, used: number): number {
+  const proper = bitsOf(tokens, Role.proper);
+  const opening = used & lowestOf(proper) ? 0 : COSTS.openingLeftOut;
+  return opening + (COSTS.nameLeftOut * countOf(proper & ~used)) / countOf(proper);
+}
+
+/** A place's street is named to its end, and by more than one stray word. */
+function streetCost(tokens: Int32Array, used: number): number {
+  const typed = countOf(bitsOf(tokens, Role.street) & used);
+  if (!typed) return 0;
+  return COSTS.street + (typed > 1 && used & (1 << (tokens.length - 1)) ? 0 : COSTS.streetLeftOut);
+}
+
+/**
+ * The cost of reading the terms as this name, which is infinite when they are not plausibly that.
+ * `finished` says that an area follows, so that the name is not still being typed.
+ */
 export function matchName(
-  tokens: Int32Array,
-  name: IndexedName,
+  names: NameIndex,
+  name: number,
   terms: readonly Term[],
-): NameMatch | undefined {
+  finished: boolean,
+): number {
+  const tokens = names.tokensOf(name);
   let cost = 0;
-  let slips = 0;
+  let slipped = false;
   let letters = 0;
   let used = 0;
-  let previous = name.start - 1;
+  let previous = -1;
   let previousInOrder = -1;
-  let streetWords = 0;
   for (let index = 0; index < terms.length; index++) {
     const term = terms[index]!;
-    const at = bestToken(tokens, name, term, terms[index + 1], previous, used);
-    if (at < 0) return undefined;
+    const at = bestToken(tokens, term, terms[index + 1], previous, used);
+    if (at < 0) return Infinity;
     const fit = term.fits[wordIn(tokens[at]!)];
     const role = roleIn(tokens[at]!);
-    // A street's name alone does not mean each shop on it, nor half a word every thing of a kind.
-    if (role === Role.street && !index) return undefined;
-    if (role === Role.kind && fit !== Fit.exact && !index) return undefined;
-    if (fit === Fit.slip) slips++;
-    if (fit === Fit.begun) cost += COSTS.begun;
+    // A street's name alone does not mean each shop on it.
+    if (role === Role.street && !index) return Infinity;
+    if (fit !== Fit.exact) cost += fit === Fit.slip ? COSTS.slip : COSTS.begun;
     if (role === Role.kind) cost += COSTS.kindWord;
-    if (role === Role.street && streetWords++ < 2) cost += COSTS.streetWord;
     if (role === Role.proper || role === Role.street) {
       cost += orderCost(tokens, previousInOrder, at);
       previousInOrder = at;
-    } else if (roleIn(tokens[at + 1]!) === role && previous + 1 !== at && index < terms.length - 1)
-      cost += terms[index + 1]!.fits[wordIn(tokens[at + 1]!)] || !index ? 0 : COSTS.gap;
+    } else if (previousInOrder >= 0 && at < previousInOrder) cost += COSTS.lateTitle;
+    slipped ||= fit === Fit.slip;
     letters += term.text.length;
-    used |= 1 << (at - name.start);
+    used |= 1 << at;
     previous = at;
   }
-  if (slips && letters < MIN_LETTERS_FOR_SLIP) return undefined;
-  if (streetWords && previous + 1 < name.end) cost += COSTS.streetWordLeftOut;
-  const [leftOut, whole] = leftOutCost(tokens, name, used);
-  cost += leftOut + slips * COSTS.slip;
-  return cost <= MAX_COST ? { cost, slips, whole } : undefined;
+  const titles = bitsOf(tokens, Role.title);
+  if (previousInOrder < 0 && !(used & titles)) return Infinity;
+  if (slipped && letters < MIN_LETTERS_FOR_SLIP) return Infinity;
+  const onStreet = isStreet(names.entryOf(name));
+  const leftOut = properLeftOutCost(tokens, used);
+  if (finished && leftOut && (slipped || (onStreet && leftOut > 1.7))) return Infinity;
+  const titleCost = titles & ~used && !onStreet ? COSTS.titleLeftOut : 0;
+  return cost + leftOut + titleCost + streetCost(tokens, used);
 }

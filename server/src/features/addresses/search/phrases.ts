@@ -29,12 +29,13 @@ const SPELLINGS: Record<string, string> = {
   'dai hoc bach khoa': 'dhbk', 'dai hoc su pham': 'dhsp', 'khoa hoc tu nhien': 'khtn',
   'cao dang': 'cd', thpt: 'trung hoc pho thong|ptth', thcs: 'trung hoc co so',
   'ky tuc xa': 'ktx|ki tuc xa', 'khach san': 'ks', 'ben xe': 'bx|bxe', 'cong vien': 'cv',
-  'chung cu': 'cc', 'san bay': 'sb|cang hang khong|phi truong', 'san van dong': 'svd',
+  'chung cu': 'cc', 'san bay': 'sb|cang hang khong', 'san van dong': 'svd',
   'trung tam thuong mai': 'tttm', 'khu cong nghiep': 'kcn', 'khu che xuat': 'kcx',
   'khu do thi': 'kdt', 'khu dan cu': 'kdc', 'khu du lich': 'kdl', 'cong ty': 'cty',
   ubnd: 'uy ban nhan dan|uy ban', 'trung uong': 'tw', 'ca phe': 'cafe|caphe|cf',
   'cay xang': 'tram xang|tram xang dau|cua hang xang dau|chxd', 'nga tu': 'nga 4', 'nga ba': 'nga 3',
-  'quoc lo': 'ql', 'tinh lo': 'tl|dt|duong tinh', 'thanh pho': 'tp', 'thi xa': 'tx',
+  'quoc lo': 'ql', 'quoc lo 1': 'quoc lo 1a|ql 1a',
+  'tinh lo': 'tl|dt|duong tinh', 'thanh pho': 'tp', 'thi xa': 'tx',
   'thanh pho ho chi minh': 'tphcm|hcmc', 'ho chi minh': 'hcm|hochiminh',
   'sai gon': 'saigon|sg', 'ha noi': 'hanoi|hn', 'da nang': 'danang|dn', 'hai phong': 'haiphong',
   'da lat': 'dalat', 'hoi an': 'hoian', 'ha long': 'halong', 'sa pa': 'sapa', 'viet nam': 'vietnam|vn',
@@ -84,10 +85,10 @@ const BEFORE_NUMBER = new Map<string, string[]>([
 
 const JOINED_NUMBER = /^(q|p|f|ql|dt|tl|quan|phuong|district)(\d+[a-z]?)$/;
 
-export const hasDigit = (word: string | undefined): boolean => /\d/.test(word ?? '');
+export const hasDigit = (word: string | undefined): boolean => !!word && /\d/.test(word);
 
 const splitJoinedNumbers = (words: readonly string[]): readonly string[] =>
-  words.some(hasDigit)
+  words.some((word) => JOINED_NUMBER.test(word))
     ? words.flatMap((word) => JOINED_NUMBER.exec(word)?.slice(1) ?? word)
     : words;
 

@@ -1,13 +1,14 @@
 import { METRES_PER_DEGREE, type LatLng } from '@multiservice/domain';
-import type { AreaMentions } from './area-index';
-import { isStreet, type Entry } from '../gazetteer';
+import type { NamedAreas } from './area-index';
+import type { Entry } from '../gazetteer';
+import { categoriesCalled } from './kinds';
 import type { NameIndex } from './name-index';
-import { matchName, MAX_COST } from './name-match';
-import type { Reading, TypedNumber } from './query';
+import { COSTS, matchName, MAX_COST } from './name-match';
+import type { TypedNumber } from './query';
 import type { Term } from './vocabulary';
 import { accentsOf } from './words';
 
-const SHORTLIST = 80;
+const SHORTLIST = 50;
 /** Points lost each time the distance grows tenfold. */
 const DISTANCE_COST = 1.6;
 /** A named area outranks nearness, which then only breaks ties. */
@@ -15,6 +16,10 @@ const DISTANCE_COST_IN_AREA = 0.25;
 const IN_AREA_COST = 0.5;
 const WRONG_ACCENT_COST = 1.6;
 const NUMBER_COST = 0.3;
+/** For "any hospital": enough that a place with just those words for a name is not lost. */
+const BROWSING_COST = 0.6;
+/** "Đại học Bách Khoa" is a name before it is any university in the ward of Bách Khoa. */
+const BROWSING_COST_IN_AREA = 2.7;
 /** A match is left out when another fits the words better by this much. */
 const OUTCLASSED_BY = 2.9;
 
@@ -38,57 +43,75 @@ function distanceCost(entry: Entry, near: LatLng | undefined, inArea: boolean): 
   return inArea ? IN_AREA_COST + DISTANCE_COST_IN_AREA * decades : DISTANCE_COST * decades;
 }
 
-/** Collects the best matches of one search, over all the readings of its query. */
+/** One way to take a query: a name, perhaps a house number before it, perhaps areas after it. */
+export interface Split {
+  number?: TypedNumber;
+  name: readonly Term[];
+  areas?: NamedAreas;
+  cost: number;
+}
+
+/** Collects the best matches of one search. */
 export class Ranking {
   private matches = new Map<Entry, Match>();
   private scoreToBeat = -Infinity;
+  private costToBeat = MAX_COST;
+  private readonly typedAccents: ReturnType<typeof accentsOf>;
 
   constructor(
     private readonly names: NameIndex,
+    typed: string,
     private readonly near: LatLng | undefined,
-  ) {}
-
-  /** Tries each split of the terms into a name and the areas after it. */
-  consider(reading: Reading, terms: readonly Term[], areas: AreaMentions): void {
-    for (let length = terms.length; length > 0; length--)
-      if (areas.explain(length))
-        this.considerName(reading, terms.slice(0, length), length < terms.length && areas);
+  ) {
+    this.typedAccents = accentsOf(typed).filter(([, accents]) => accents.length);
   }
 
-  /** Best first. Accents count here: they are optional, but typed ones should not be contradicted. */
-  best(typed: string): Match[] {
-    const typedAccents = accentsOf(typed).filter(([, accents]) => accents.length);
-    const matches = this.shortlist().map((match) => {
-      const cost = WRONG_ACCENT_COST * wrongAccents(typedAccents, match.entry.name);
-      return { ...match, cost: match.cost + cost, score: match.score - cost };
-    });
-    matches.sort((a, b) => b.score - a.score);
+  /** Best first. Slips are tried last, and not at all once the words as typed have fitted well. */
+  rank(splits: readonly Split[]): Match[] {
+    for (const slipped of [false, true]) for (const split of splits) this.consider(split, slipped);
+    const matches = this.shortlist();
     const leastCost = Math.min(...matches.map(({ cost }) => cost));
-    return matches.filter(({ cost }) => cost <= MAX_COST + 1 && cost < leastCost + OUTCLASSED_BY);
+    return matches.filter(({ cost }) => cost < leastCost + OUTCLASSED_BY);
   }
 
-  private considerName(reading: Reading, terms: Term[], areas: AreaMentions | false): void {
-    const { number } = reading;
-    const readingCost = reading.cost + (number ? NUMBER_COST : 0);
-    this.names.forEachWith(terms, (name) => {
-      const { entry } = name;
-      if (entry.importance - readingCost <= this.scoreToBeat) return;
-      if (number && entry.category !== 'street') return;
+  private consider(split: Split, slipped: boolean): void {
+    const { number, name: terms, areas } = split;
+    const splitCost = split.cost + (number ? NUMBER_COST : 0);
+    const floor = splitCost + (slipped ? COSTS.slip : 0);
+    if (floor + (areas?.leastCost ?? 0) > this.costToBeat) return;
+    const categories = slipped ? [] : categoriesCalled(terms.map(({ text }) => text).join(' '));
+    for (const name of this.names.holding(terms, slipped)) {
+      const entry = this.names.entryOf(name);
+      if (number && entry.category !== 'street') continue;
+      const browsed = !number && categories.length > 0 && categories.includes(entry.category);
+      // Most candidates fall here, on the least that they could cost, before any real matching.
+      const untyped = browsed ? 0 : Math.max(0, 1 - terms.length / this.names.properLengthOf(name));
+      const leastCost = floor + COSTS.nameLeftOut * untyped;
+      if (!this.couldKeep(leastCost, entry.importance)) continue;
+      const areaCost = areas ? areas.costFor(entry) : 0;
+      if (!this.couldKeep(leastCost + areaCost, entry.importance)) continue;
       const standing = entry.importance - distanceCost(entry, this.near, !!areas);
-      if (standing - readingCost <= this.scoreToBeat) return;
-      const match = matchName(this.names.tokens, name, terms);
-      if (!match) return;
-      // Once an area follows a street's name, that name was typed in full.
-      if (areas && !match.whole && (match.slips || (isStreet(entry) && match.cost > 1.7))) return;
-      const cost = readingCost + match.cost + (areas ? areas.costFor(entry, terms.length) : 0);
-      if (cost <= MAX_COST) this.keep({ entry, number, cost, score: standing - cost });
-    });
+      if (!this.couldKeep(leastCost + areaCost, standing)) continue;
+      const browsingCost = areas ? BROWSING_COST_IN_AREA : BROWSING_COST;
+      const nameCost = browsed ? browsingCost : matchName(this.names, name, terms, !!areas);
+      this.keep(entry, number, splitCost + nameCost + areaCost, standing);
+    }
   }
 
-  private keep(match: Match): void {
-    if (match.score <= (this.matches.get(match.entry)?.score ?? this.scoreToBeat)) return;
-    this.matches.set(match.entry, match);
-    if (this.matches.size < SHORTLIST * 3) return;
+  private couldKeep(cost: number, standing: number): boolean {
+    return cost <= this.costToBeat && standing - cost > this.scoreToBeat;
+  }
+
+  /** Accents are optional, but those that were typed should not be contradicted. */
+  private keep(entry: Entry, number: Match['number'], wordsCost: number, standing: number): void {
+    if (!this.couldKeep(wordsCost, standing)) return;
+    const cost = wordsCost + WRONG_ACCENT_COST * wrongAccents(this.typedAccents, entry.name);
+    const score = standing - cost;
+    if (!this.couldKeep(cost, standing) || score <= (this.matches.get(entry)?.score ?? -Infinity))
+      return;
+    this.matches.set(entry, { entry, number, cost, score });
+    this.costToBeat = Math.min(this.costToBeat, cost + OUTCLASSED_BY);
+    if (this.matches.size < SHORTLIST * 2) return;
     const kept = this.shortlist();
     this.matches = new Map(kept.map((best) => [best.entry, best]));
     this.scoreToBeat = kept.at(-1)!.score;

@@ -6,8 +6,9 @@ import { mergeDuplicates } from './duplicates';
 import { HouseNumbers } from './house-numbers';
 import { NameIndex } from './name-index';
 import { looserReadingsOf, readingsOf, type Reading } from './query';
-import { Ranking, type Match } from './ranking';
-import { Vocabulary, type Term } from './vocabulary';
+import { Ranking, type Match, type Split } from './ranking';
+import { Vocabulary } from './vocabulary';
+import { remembering } from './words';
 
 const MAX_RESULTS = 8;
 
@@ -36,19 +37,18 @@ export class AddressSearch {
   }
 
   private rank(typed: string, readings: Reading[], near: LatLng | undefined): Match[] {
-    const ranking = new Ranking(this.names, near);
-    const known = new Map<string, Term>();
-    const termOf = (word: string, at: number, words: string[]): Term => {
-      const unfinished = at === words.length - 1;
-      const key = unfinished ? `${word}…` : word;
-      if (!known.has(key)) known.set(key, this.vocabulary.termOf(word, unfinished));
-      return known.get(key)!;
-    };
-    for (const reading of readings) {
-      const terms = reading.words.map(termOf);
-      ranking.consider(reading, terms, this.areas.mentionsIn(terms));
-    }
-    return ranking.best(typed);
+    const finished = remembering((word) => this.vocabulary.termOf(word, false));
+    const unfinished = remembering((word) => this.vocabulary.termOf(word, true));
+    const splits = readings.flatMap(({ number, words, cost }) => {
+      const terms = words.map((word, at) => (at < words.length - 1 ? finished : unfinished)(word));
+      const whole: Split = { number, name: terms, cost };
+      const endings = this.areas.endingsOf(terms);
+      return [
+        whole,
+        ...endings.map((areas) => ({ ...whole, name: terms.slice(0, areas.start), areas })),
+      ];
+    });
+    return new Ranking(this.names, typed, near).rank(splits);
   }
 
   private present(group: Match[]): FoundAddress {

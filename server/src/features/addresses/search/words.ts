@@ -7,6 +7,21 @@ const WORD = /\d[a-z\d]*(?:\/[a-z]?\d[a-z\d]*)+|[a-z\d]+/g;
 export const wordsOf = (text: string): string[] =>
   fold(text).replace(/['’]/g, '').match(WORD) ?? [];
 
+export function remembering<Value>(compute: (text: string) => Value): (text: string) => Value {
+  const known = new Map<string, Value>();
+  return (text) => known.get(text) ?? known.set(text, compute(text)).get(text)!;
+}
+
+/** `wordsOf` for indexing: names share few syllables, and taking off accents is the slow part. */
+export function rememberingWordsOf(): typeof wordsOf {
+  const wordsOfPiece = remembering(wordsOf);
+  return (text) => {
+    const words: string[] = [];
+    for (const piece of text.split(' ')) for (const word of wordsOfPiece(piece)) words.push(word);
+    return words;
+  };
+}
+
 const STREET_WORD = /^(?:đường|phố|đại lộ) +(?=\S)/i;
 
 /** The same for "Đường Đồng Khởi" and "Đồng Khởi". */
