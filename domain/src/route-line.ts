@@ -84,7 +84,7 @@ export function progressAlong(trace: RouteTrace, position: LatLng): RouteProgres
   };
 }
 
-const pointBetween = (a: LatLng, b: LatLng, share: number): LatLng => ({
+export const pointBetween = (a: LatLng, b: LatLng, share: number): LatLng => ({
   lat: a.lat + (b.lat - a.lat) * share,
   lng: a.lng + (b.lng - a.lng) * share,
 });
