@@ -30,7 +30,7 @@ const ORDER_SCREEN: Partial<Record<Role, 'Tracking' | 'ProviderJob'>> = {
 
 function screensFor({ token, user }: Session): [keyof StackParams, ComponentType][] {
   const entry = token ? 'ProfileSetup' : 'SignIn';
-  const screens = user ? { Tabs, ...STACK_SCREENS } : { [entry]: ENTRY_SCREENS[entry] ?? Fragment };
+  const screens = user ? { Tabs, ...STACK_SCREENS } : { [entry]: ENTRY_SCREENS[entry] };
   return Object.entries(screens) as [keyof StackParams, ComponentType][];
 }
 

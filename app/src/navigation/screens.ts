@@ -1,16 +1,22 @@
-import type { Role } from '@multiservice/domain';
+import { ROLES, type Role } from '@multiservice/domain';
 import type { ComponentType } from 'react';
+import { Account, LanguageSync, SavedPlaces } from '../features/account';
+import { Home } from '../features/home';
+import { EditProfile, ProfileSetup, SignIn, Waiting } from '../features/onboarding';
 import type { StackParams, TabName } from '../shared/routes';
 
 /** A tab that is not listed here is left out of the bar. */
 export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
   // Customers
+  Home,
   // Drivers
   // Merchants
   // Businesses
   // Admins
   // Money and history
   // Everyone
+  Waiting,
+  Account,
 };
 
 /** The screens that cover the tab bar, for a user with a profile. */
@@ -21,14 +27,17 @@ export const STACK_SCREENS: Partial<Record<keyof StackParams, ComponentType>> = 
   // Bookings
   // Money and history
   // Account
+  EditProfile,
+  SavedPlaces,
 };
 
 /** The screens before there is a profile. */
-export const ENTRY_SCREENS: Partial<Record<'SignIn' | 'ProfileSetup', ComponentType>> = {};
+export const ENTRY_SCREENS = { SignIn, ProfileSetup };
 
 /** Mounted above the screens for as long as a user of one of these roles is signed in. */
 export const ALWAYS_ON: { roles: readonly Role[]; Component: ComponentType }[] = [
   // Customers
   // Providers
   // Everyone
+  { roles: ROLES, Component: LanguageSync },
 ];

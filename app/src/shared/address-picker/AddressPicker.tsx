@@ -19,6 +19,8 @@ export interface PickerProps {
   near?: LatLng | null;
   /** Opens on the map, not on the search. */
   startOnPin?: boolean;
+  /** With `startOnPin`: a search result whose house number is not on the map. */
+  unplaced?: Point;
   /** `onClose` follows it. */
   onPick: (point: Point) => void;
   onClose: () => void;
@@ -26,10 +28,10 @@ export interface PickerProps {
 
 /** Chooses an address by search or by pin. It covers the screen for as long as it is rendered. */
 export function AddressPicker(props: PickerProps): ReactElement {
-  const { title, kind = 'dropoff', value, startOnPin, onClose } = props;
+  const { title, kind = 'dropoff', value, startOnPin, unplaced, onClose } = props;
   const { status, position } = useWhereabouts();
   const near = props.near ?? (status === 'found' ? position : null);
-  const usualStart = { centre: value ?? near ?? HO_CHI_MINH_CITY };
+  const usualStart = { centre: unplaced ?? value ?? near ?? HO_CHI_MINH_CITY, unplaced };
   const [typed, setTyped] = useState('');
   const [pinStart, setPinStart] = useState<PinStart | null>(startOnPin ? usualStart : null);
   const back = (): void => (pinStart && !startOnPin ? setPinStart(null) : onClose());

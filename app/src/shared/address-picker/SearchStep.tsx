@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWhereabouts } from '../device';
 import { useCommon } from '../i18n';
 import { colors, tw } from '../theme';
-import { Empty, IconButton, Pending, Row, SearchBox, Text } from '../ui';
+import { IconButton, Row, SearchBox, Text } from '../ui';
 import { LocationNote } from './LocationNote';
 import type { PinStart } from './PinStep';
 import { useStrings } from './strings';
@@ -56,26 +56,6 @@ export function SearchStep(props: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const search = useAddressSearch(typed, near);
 
-  const body = (): ReactElement => {
-    if (!typed.trim())
-      return (
-        <>
-          <MyLocationRow onPin={onPin} />
-          <KnownPlaces onPick={onPick} />
-        </>
-      );
-    if (!search.found) return <Pending query={search} />;
-    if (search.foundNothing) return <Empty icon="map-pin" title={t('notFound')} />;
-    return (
-      <PlaceResults
-        found={search.found}
-        onPick={(point, needsPin) =>
-          needsPin ? onPin({ centre: point, unplaced: point }) : onPick(point)
-        }
-      />
-    );
-  };
-
   return (
     <View style={[tw`flex-1`, { paddingTop: top }]}>
       <View style={tw`min-h-15 flex-row items-center gap-1 pl-1.5 pr-4`}>
@@ -91,8 +71,21 @@ export function SearchStep(props: Props): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[tw`px-4`, { paddingBottom: bottom + 16 }]}
       >
-        <Row icon="map" color="price" title={t('placePin')} onPress={() => onPin()} />
-        {body()}
+        {!search.foundNothing && (
+          <Row icon="map" color="price" title={t('placePin')} onPress={() => onPin()} />
+        )}
+        {typed.trim() ? (
+          <PlaceResults
+            search={search}
+            onPick={onPick}
+            onPin={(unplaced) => onPin(unplaced && { centre: unplaced, unplaced })}
+          />
+        ) : (
+          <>
+            <MyLocationRow onPin={onPin} />
+            <KnownPlaces onPick={onPick} />
+          </>
+        )}
       </KeyboardAwareScrollView>
     </View>
   );

@@ -6,7 +6,7 @@ import { useSavedPlacesQuery } from '../api';
 import { useFormat } from '../i18n';
 import { useRole } from '../session';
 import { tw } from '../theme';
-import { Row, Text, useDebounced, type IconName, type QueryState } from '../ui';
+import { Pending, Row, Text, useDebounced, type IconName, type QueryState } from '../ui';
 import {
   nameOf,
   restOf,
@@ -36,13 +36,19 @@ export function useAddressSearch(typed: string, near: LatLng | null | undefined)
 }
 
 interface ResultsProps {
-  found: FoundAddress[];
-  onPick: (point: Point, needsPin: boolean) => void;
+  search: AddressSearch;
+  onPick: (point: Point) => void;
+  /** A pin is needed: nothing was found, or only the street of this address. */
+  onPin: (unplaced?: Point) => void;
 }
 
-export function PlaceResults({ found, onPick }: ResultsProps): ReactElement {
+export function PlaceResults({ search, onPick, onPin }: ResultsProps): ReactElement {
   const t = useStrings();
   const format = useFormat();
+  const { found } = search;
+  if (!found) return <Pending query={search} />;
+  if (search.foundNothing)
+    return <Row icon="map" color="price" title={t('notFound')} onPress={() => onPin()} />;
   return (
     <View>
       {found.map((place, index) => (
@@ -56,7 +62,7 @@ export function PlaceResults({ found, onPick }: ResultsProps): ReactElement {
               {place.distanceKm !== undefined && format.distance(place.distanceKm)}
             </Text>
           }
-          onPress={() => onPick(toPoint(place), place.needsPin === true)}
+          onPress={() => (place.needsPin ? onPin : onPick)(toPoint(place))}
         />
       ))}
       <Text variant="caption" color="muted" style={tw`pt-3 text-center`}>

@@ -1,6 +1,7 @@
 import { routes, type User } from '@multiservice/domain';
 import type { Dispatch } from '@reduxjs/toolkit';
-import { userReceived } from '../session';
+import { signedOut, userReceived } from '../session';
+import { useAppDispatch } from '../store';
 import { api, read, write } from './api';
 
 async function keepUser(
@@ -19,6 +20,7 @@ export const commonApi = api.injectEndpoints({
       invalidatesTags: ['Me', 'DayPass'],
       onQueryStarted: keepUser,
     }),
+    signOut: write(build, routes.signOut),
     wallet: read(build, routes.wallet, { providesTags: ['Wallet'] }),
     dayPass: read(build, routes.dayPass, { providesTags: ['DayPass'] }),
     savedPlaces: read(build, routes.savedPlaces, { providesTags: ['Places'] }),
@@ -33,3 +35,13 @@ export const {
   useDayPassQuery,
   useSavedPlacesQuery,
 } = commonApi;
+
+/** Revokes the token if the server can be reached, and wipes this phone either way. */
+export function useSignOut(): () => Promise<void> {
+  const dispatch = useAppDispatch();
+  const [revoke] = commonApi.useSignOutMutation();
+  return async () => {
+    await revoke();
+    dispatch(signedOut({ erased: false }));
+  };
+}

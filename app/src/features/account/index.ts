@@ -1,0 +1,3 @@
+export { Account } from './Account';
+export { LanguageSync } from './LanguageSync';
+export { SavedPlaces } from './SavedPlaces';
