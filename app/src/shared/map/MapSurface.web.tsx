@@ -1,3 +1,4 @@
+import type { MapTile } from '@multiservice/domain';
 import {
   createContext,
   use,
@@ -9,8 +10,16 @@ import {
   type ReactElement,
 } from 'react';
 import { createPortal } from 'react-dom';
+import { defineStrings } from '../i18n';
 import type { BrowserMap, Overlay } from './browser/browser-map';
+import { MapCredit } from './browser/MapCredit';
+import { useFetchTile } from './browser/use-fetch-tile';
 import type { SurfaceLineProps, SurfaceMarkerProps, SurfaceProps } from './surface-props';
+
+const useStrings = defineStrings({
+  en: { map: 'Map. The arrow keys move it, and plus and minus zoom.' },
+  vi: { map: 'Bản đồ. Dùng phím mũi tên để di chuyển, phím cộng và trừ để thu phóng.' },
+});
 
 const BrowserMapContext = createContext<BrowserMap | null>(null);
 const RETRY_MS = 3000;
@@ -18,6 +27,9 @@ const RETRY_MS = 3000;
 export function MapSurface(props: SurfaceProps): ReactElement {
   const element = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<BrowserMap>();
+  const [source, setSource] = useState<MapTile['source']>();
+  const fetchTile = useFetchTile();
+  const t = useStrings();
   const latest = useRef(props);
   useLayoutEffect(() => {
     latest.current = props;
@@ -32,7 +44,10 @@ export function MapSurface(props: SurfaceProps): ReactElement {
       void import('./browser/browser-map').then(
         ({ openBrowserMap }) => {
           if (!wanted || !element.current) return;
-          opened = openBrowserMap(element.current, () => latest.current);
+          opened = openBrowserMap(element.current, () => latest.current, {
+            fetchTile,
+            onPainted: setSource,
+          });
           latest.current.onReady(opened);
           setMap(opened);
         },
@@ -44,14 +59,17 @@ export function MapSurface(props: SurfaceProps): ReactElement {
       clearTimeout(retry);
       opened?.close();
     };
-  }, []);
+  }, [fetchTile]);
 
   return (
     <>
       <div
         ref={element}
+        role="application"
+        aria-label={t('map')}
         style={{ position: 'absolute', inset: 0, zIndex: 0, background: 'none' }}
       />
+      {source && <MapCredit source={source} above={props.insets.bottom} />}
       {map && <BrowserMapContext value={map}>{props.children}</BrowserMapContext>}
     </>
   );

@@ -1,4 +1,5 @@
 import type { MapStyleElement } from 'react-native-maps';
+import { colors } from '../theme';
 
 /** Quiet slate, so that the route and the markers are the only strong colours on the map. */
 export const MAP_COLOURS = {
@@ -8,20 +9,28 @@ export const MAP_COLOURS = {
   airport: '#DFE3F0',
   runway: '#C6CDE0',
   rail: '#B8C2D1',
-  street: '#FFFFFF',
+  street: colors.white,
   streetEdge: '#D5DCE6',
   highway: '#FDF0C8',
   highwayEdge: '#EBD294',
-  halo: '#FFFFFF',
+  halo: colors.white,
   townName: '#1E293B',
   name: '#526077',
   waterName: '#1F5E94',
-  route: '#2563EB',
+  route: colors.primary,
   routeEdge: '#1E40AF',
-  pickup: '#10B981',
-  dropoff: '#EF4444',
-  vehicle: '#0F172A',
+  pickup: colors.pickup,
+  dropoff: colors.dropoff,
+  vehicle: colors.navy,
   glass: '#93C5FD',
+};
+
+export const PLACE_COLOURS = {
+  park: '#2F7352',
+  transport: '#3B63A8',
+  health: '#B04A5A',
+  sight: '#7457A8',
+  shopping: '#96602A',
 };
 
 const paint = (featureType: string, elementType: string, color: string): MapStyleElement => ({

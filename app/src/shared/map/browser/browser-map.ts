@@ -7,6 +7,7 @@ import {
   type SurfaceMarkerProps,
   type SurfaceProps,
 } from '../surface-props';
+import { addBaseLayer, type TileSupply } from './base-layer';
 import { LeafletCamera, toLatLng } from './leaflet-camera';
 
 export interface Overlay<Props> {
@@ -60,7 +61,11 @@ function addLine(map: L.Map): Overlay<SurfaceLineProps> {
 }
 
 /** `props` gives the surface's latest props. */
-export function openBrowserMap(element: HTMLElement, props: () => SurfaceProps): BrowserMap {
+export function openBrowserMap(
+  element: HTMLElement,
+  props: () => SurfaceProps,
+  tiles: TileSupply,
+): BrowserMap {
   const map = L.map(element, {
     center: props().centre,
     zoom: STREET_ZOOM,
@@ -85,6 +90,7 @@ export function openBrowserMap(element: HTMLElement, props: () => SurfaceProps):
   map.on('zoomstart', () => camera.aiming || props().onGesture());
   map.on('moveend', () => camera.aiming || props().onRest(camera.middle()));
   map.on('click', ({ latlng }) => props().onTap(toLatLng(latlng)));
+  addBaseLayer(map, tiles);
   camera.centreOn(props().centre, false);
 
   const resizing = new ResizeObserver(() => element.clientHeight && map.invalidateSize());
