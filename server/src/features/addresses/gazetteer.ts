@@ -68,6 +68,8 @@ export const isStreet = ({ category }: Entry): boolean =>
 export const isArea = ({ category }: Entry): boolean =>
   category === 'ward' || category === 'district' || category === 'province';
 
+export const isTown = ({ category }: Entry): boolean => category === 'city' || category === 'town';
+
 export const isSettlement = ({ category }: Entry): boolean =>
   ['city', 'town', 'village', 'neighbourhood', 'island'].includes(category);
 

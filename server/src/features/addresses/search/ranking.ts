@@ -1,6 +1,6 @@
 import { METRES_PER_DEGREE, type LatLng } from '@multiservice/domain';
 import type { NamedAreas } from './area-index';
-import type { Entry } from '../gazetteer';
+import { isTown, type Entry } from '../gazetteer';
 import { categoriesCalled } from './kinds';
 import type { NameIndex } from './name-index';
 import { COSTS, matchName, MAX_COST } from './name-match';
@@ -38,7 +38,7 @@ function distanceCost(entry: Entry, near: LatLng | undefined, inArea: boolean): 
   const east = (entry.lng - near.lng) * 0.96;
   const km = (Math.sqrt(north * north + east * east) * METRES_PER_DEGREE) / 1000;
   // People travel farther to an airport or a city than to a shop.
-  const reachKm = entry.importance > 3 ? 8 : 2;
+  const reachKm = isTown(entry) ? 25 : entry.importance > 3 ? 8 : 2;
   const decades = Math.log10(1 + km / reachKm);
   return inArea ? IN_AREA_COST + DISTANCE_COST_IN_AREA * decades : DISTANCE_COST * decades;
 }
