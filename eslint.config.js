@@ -5,7 +5,7 @@ import tseslint from 'typescript-eslint';
 
 /** A server feature imports only from the rows above its own, and only through their index. */
 const SERVER_LAYERS = [
-  ['accounts', 'addresses', 'basemap', 'directions'],
+  ['accounts', 'addresses', 'directions'],
   ['notices', 'photos', 'places'],
   ['review-queue'],
   ['profiles', 'wallet', 'fares'],

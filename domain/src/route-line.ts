@@ -10,6 +10,10 @@ const OFF_ROUTE_M = 60;
 export const encodeLine = (points: LatLng[]): string =>
   polyline.encode(points.map(({ lat, lng }) => [lat, lng]));
 
+/** An encoded polyline's pairs as the whole numbers that it stores. */
+export const decodePairs = (encoded: string): [number, number][] => polyline.decode(encoded, 0);
+export const encodePairs = (pairs: [number, number][]): string => polyline.encode(pairs, 0);
+
 /** What stands in for a route where no roads are known. */
 export function straightLine(from: LatLng, to: LatLng): Directions {
   const metres = metresBetween(from, to);

@@ -37,7 +37,7 @@ function useFollowingCamera({ lat, lng }: LatLng, route: RouteTrace | undefined)
 
 export function DriverMarker({ position, vehicleClass, target }: DriverMarkerProps): ReactElement {
   const route = useRouteAhead(position, target, vehicleClass);
-  const pose = useGlide(position, route?.byRoad ? route : undefined);
+  const pose = useGlide(position, route);
   useFollowingCamera(pose.position, route);
 
   const steps = route && Math.floor(progressAlong(route, pose.position).remainingM / LINE_STEP_M);

@@ -3,14 +3,14 @@ import { colors } from '../theme';
 
 /** Quiet slate, so that the route and the markers are the only strong colours on the map. */
 export const MAP_COLOURS = {
-  land: '#EBEFF4',
+  land: '#E8EDF3',
   water: '#B3D7F5',
   green: '#CDEBD3',
-  airport: '#DFE3F0',
+  airport: '#DADFEE',
   runway: '#C6CDE0',
   rail: '#B8C2D1',
   street: colors.white,
-  streetEdge: '#D5DCE6',
+  streetEdge: '#CFD7E3',
   highway: '#FDF0C8',
   highwayEdge: '#EBD294',
   halo: colors.white,

@@ -39,7 +39,7 @@ function bundledMap(): RoadMap {
 async function packMap(dir: string): Promise<RoadMap> {
   const { service, close } = startThread<typeof PackService>(
     new URL('./pack-service.ts', import.meta.url),
-    { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 512 },
+    { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 512 },
   );
   try {
     await service.load(dir);
@@ -47,12 +47,18 @@ async function packMap(dir: string): Promise<RoadMap> {
     await close();
     throw error;
   }
+  let lastTile: Promise<unknown> = Promise.resolve();
   return {
     directions: async (from, to, vehicleClass) =>
       kmBetween(from, to) > MAX_ROUTE_KM
         ? straightLine(from, to)
         : service.directions(from, to, vehicleClass),
-    tile: (address) => service.tile(address),
+    // One at a time, so that a route waits for one tile and not for a whole screen of them.
+    tile: (address) => {
+      const tile = lastTile.then(() => service.tile(address));
+      lastTile = tile.catch(() => {});
+      return tile;
+    },
     close,
   };
 }

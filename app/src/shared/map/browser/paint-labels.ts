@@ -43,6 +43,9 @@ function wrapped(text: string): string[] {
   return middle ? [text.slice(0, middle), text.slice(middle + 1)] : [text];
 }
 
+const cellAt = (x: number, y: number): number =>
+  Math.floor(x / CELL) * 10_000 + Math.floor(y / CELL);
+
 const radiansOf = ({ angle = 0 }: TileLabel): number => (angle * Math.PI) / 180;
 
 /** The cells of a grid that a rectangle covers, turned about the label's position. */
@@ -52,7 +55,7 @@ function cellsUnder(label: TileLabel, halfWidth: number, top: number, bottom: nu
   for (let along = -halfWidth; along <= halfWidth; along += CELL / 1.5) {
     for (let across = top; across <= bottom; across += CELL / 1.5) {
       const [x, y] = [label.x + along * cos - across * sin, label.y + along * sin + across * cos];
-      cells.push(Math.floor(x / CELL) * 10_000 + Math.floor(y / CELL));
+      cells.push(cellAt(x, y));
     }
   }
   return cells;
@@ -76,8 +79,13 @@ function draw(canvas: CanvasRenderingContext2D, label: TileLabel, lines: string[
   canvas.restore();
 }
 
-/** Places names across the whole sheet at once, by rank, so that none collides or is cut. */
-export function paintLabels(canvas: CanvasRenderingContext2D, tiles: Tile[], sheet: Sheet): void {
+/** Places names across the whole sheet at once, by rank, clear of each other and of `covered`. */
+export function paintLabels(
+  canvas: CanvasRenderingContext2D,
+  tiles: Tile[],
+  sheet: Sheet,
+  covered: { x: number; y: number }[],
+): void {
   const labels = tiles.flatMap((tile) => {
     const { x, y, scale } = placeOf(tile, sheet);
     return tile.labels.map((label) => ({
@@ -86,7 +94,7 @@ export function paintLabels(canvas: CanvasRenderingContext2D, tiles: Tile[], she
       y: y + label.y * scale,
     }));
   });
-  const taken = new Set<number>();
+  const taken = new Set(covered.map(({ x, y }) => cellAt(x, y)));
   const drawn: TileLabel[] = [];
   canvas.textAlign = 'center';
   canvas.textBaseline = 'middle';

@@ -16,12 +16,12 @@ const WIDTHS: Record<LineKind | RoadKind, [atStreetZoom: number, least: number]>
   runway: [20, 1],
   rail: [1.8, 0.8],
   service: [2.4, 0.8],
-  minor: [5, 0.7],
+  minor: [4.6, 0.7],
   tertiary: [7.5, 0.8],
-  secondary: [9, 1],
-  primary: [10, 1],
-  trunk: [10.5, 1],
-  motorway: [11, 1.1],
+  secondary: [9.5, 1],
+  primary: [11.5, 1],
+  trunk: [12, 1.2],
+  motorway: [12.5, 1.4],
 };
 const LINE_COLOURS: Record<LineKind, string> = {
   river: MAP_COLOURS.water,

@@ -1,5 +1,5 @@
-import polyline from '@mapbox/polyline';
 import {
+  decodePairs,
   TILE_EXTENT,
   TILE_POINTS,
   TILE_ZOOMS,
@@ -34,7 +34,7 @@ const kept = new Map<string, Promise<Tile>>();
 function pathOf(lines: string[]): Path2D {
   const path = new Path2D();
   for (const line of lines) {
-    polyline.decode(line, 0).forEach(([x, y], index) => path[index ? 'lineTo' : 'moveTo'](x, y));
+    decodePairs(line).forEach(([x, y], index) => path[index ? 'lineTo' : 'moveTo'](x, y));
   }
   return path;
 }

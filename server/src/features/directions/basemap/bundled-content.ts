@@ -23,12 +23,8 @@ const sketchedShapes = (): Shape[] =>
       : shapesOf(kind, { type: 'LineString', coordinates: points }, name);
   });
 
-function namesOf(place: BundledPlace): Name[] {
-  if (place.kind === 'landmark')
-    return nameOf(place.category, place.name, place, LANDMARKS_FROM_ZOOM);
-  // The towns include the cities' former districts, which would pass for towns.
-  return nameOf(place.name.startsWith('Quận ') ? 'ward' : place.category, place.name, place);
-}
+const namesOf = (place: BundledPlace): Name[] =>
+  nameOf(place.category, place.name, place, LANDMARKS_FROM_ZOOM);
 
 /** The map of a server that has no pack. */
 export function bundledContent(): MapContent {

@@ -1,6 +1,6 @@
-import polyline from '@mapbox/polyline';
 import {
   AREA_KINDS,
+  encodePairs,
   TILE_EXTENT,
   TILE_POINTS,
   TILE_ZOOMS,
@@ -140,7 +140,7 @@ export function cutTile(content: MapContent, tile: TileAddress): MapTile {
   const shapes: MapTile['shapes'] = {};
   const add = (kind: ShapeKind, points: Point[]): void => {
     if (points.length < 2) return;
-    (shapes[kind] ??= []).push(polyline.encode(simplified(points, tolerance), 0));
+    (shapes[kind] ??= []).push(encodePairs(simplified(points, tolerance)));
   };
 
   for (const area of found.filter(isArea)) {

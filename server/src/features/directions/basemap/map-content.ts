@@ -35,12 +35,24 @@ export function shapeFinder(shapes: Shape[]): Finder<Shape> {
   };
 }
 
+/** From this zoom the map is inside a city: its name says nothing, and towns are mere districts. */
+const INSIDE_CITY_ZOOM = 11;
+
+function seenFromInside(name: Name): Name[] {
+  if (name.kind === 'city') return [];
+  return [
+    name.kind === 'town' ? { ...name, kind: 'ward', fromZoom: INSIDE_CITY_ZOOM + 0.9 } : name,
+  ];
+}
+
 export function nameFinder(names: Name[]): Finder<Name> {
   const index = indexOfPaths(names.length, (number) => toPath([names[number]!]));
   return (box, zoom) =>
     index
       .search(...box, (number) => Math.floor(names[number]!.fromZoom) <= zoom)
-      .map((number) => names[number]!);
+      .flatMap((number) =>
+        zoom < INSIDE_CITY_ZOOM ? names[number]! : seenFromInside(names[number]!),
+      );
 }
 
 function pathFrom(positions: Position[]): Path {

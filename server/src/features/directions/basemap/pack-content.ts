@@ -35,6 +35,10 @@ const DRAWN: Partial<Record<RoadClass, [RoadKind, number]>> = {
   path: ['service', 15],
 };
 
+const ALLEY = /^(Hẻm|Ngõ|Ngách|Kiệt|\d)/;
+/** "Đường Lê Lợi" reads as well without it, but "Phố Huế" and "Đường số 7" do not. */
+const NEEDLESS_PREFIX = /^(Đường|Phố) (?=\p{Lu}\S* \p{Lu})/u;
+
 /** A cell of a file is a slice that keeps the whole file's text in memory; a copy is not. */
 const detached = (cell: string): string => Buffer.from(cell).toString();
 
@@ -72,12 +76,20 @@ function readNames(dir: string): Name[] {
 
 function roadFinder(dir: string, roads: RoadNetwork): Finder<Shape> {
   const streetNames = new Map<number, string>();
-  readPackCsv(dir, 'streets.csv.gz', ['street_id', 'name'], ([id, name]) =>
-    streetNames.set(Number(id), detached(name.replace(/^(Đường|Phố) (?=\p{Lu}\S* \p{Lu})/u, ''))),
-  );
+  // Alleys come a zoom later than streets: a city has so many that they would hide the rest.
+  const streets = new Set<number>();
+  readPackCsv(dir, 'streets.csv.gz', ['street_id', 'name'], ([id, name]) => {
+    streetNames.set(Number(id), detached(name.replace(NEEDLESS_PREFIX, '')));
+    if (!ALLEY.test(name)) streets.add(Number(id));
+  });
+  const fromZoom = (edge: number): number => {
+    const roadClass = roads.classOf(edge);
+    const zoom = DRAWN[roadClass]?.[1] ?? Infinity;
+    return roadClass === 'minor' && !streets.has(roads.street[edge]!) ? zoom + 1 : zoom;
+  };
   return (box, zoom) =>
     roads.index
-      .search(...box, (edge) => (DRAWN[roads.classOf(edge)]?.[1] ?? Infinity) <= zoom)
+      .search(...box, (edge) => fromZoom(edge) <= zoom)
       .map((edge) => ({
         kind: DRAWN[roads.classOf(edge)]![0],
         path: roads.pathOf(edge),

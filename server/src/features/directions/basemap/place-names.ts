@@ -34,10 +34,12 @@ const NAMED: Record<string, [LabelKind, number]> = {
 };
 /** A longer name is a description, which would cover a whole block. */
 const LONGEST_NAME = 40;
+/** Districts were abolished in 2025, and no one finds their way by a numbered quarter. */
+const UNHELPFUL = /^(Quận|Khu phố|Tổ|Ấp \d)/i;
 
 export function nameOf(category: string, text: string, at: LatLng, latest = Infinity): Name[] {
   const [kind, fromZoom] = NAMED[category] ?? [];
-  if (!kind || !fromZoom || text.length > LONGEST_NAME) return [];
+  if (!kind || !fromZoom || text.length > LONGEST_NAME || UNHELPFUL.test(text)) return [];
   return [{ kind, text, lat: at.lat, lng: at.lng, fromZoom: Math.min(fromZoom, latest) }];
 }
 

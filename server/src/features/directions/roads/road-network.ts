@@ -1,5 +1,4 @@
-import polyline from '@mapbox/polyline';
-import { ROAD_KINDS } from '@multiservice/domain';
+import { decodePairs, ROAD_KINDS } from '@multiservice/domain';
 import type Flatbush from 'flatbush';
 import { IntList } from '../../../shared/int-list';
 import { readPackCsv } from '../../../shared/map-pack';
@@ -47,7 +46,7 @@ function classNumber(cell: string): number {
 }
 
 function appendLine(coordinates: IntList, encoded: string): void {
-  const points = polyline.decode(encoded, 0);
+  const points = decodePairs(encoded);
   if (points.length < 2) throw new Error(`"${encoded}" is not a line`);
   for (const point of points) {
     if (!(Math.abs(point[0]) <= 90 * UNITS_PER_DEGREE)) throw new Error('a road is off the globe');
