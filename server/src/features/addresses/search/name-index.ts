@@ -31,8 +31,8 @@ export class NameIndex {
   /** Each is a name's number and the word's role there, packed like a token. */
   private readonly postings: Int32Array;
   private readonly postingStarts: Int32Array;
-  private readonly holders = new WeakMap<Term, Holders>();
-  private readonly openers = new WeakMap<Term, Holders>();
+  /** By the last role that counted. */
+  private readonly holders = Object.values(Role).map(() => new WeakMap<Term, Holders>());
 
   constructor(entries: readonly Entry[], vocabulary: Vocabulary) {
     const [tokens, starts, properLengths] = [new IntList(), new IntList(), new IntList()];
@@ -77,9 +77,13 @@ export class NameIndex {
     return this.properLengths[name]!;
   }
 
-  /** The names that have every term as typed or, if `slipped`, all but one and a slip of that. */
-  holding(terms: readonly Term[], slipped: boolean): number[] {
-    const holders = terms.map((term, at) => this.holdersOf(term, at === 0));
+  /**
+   * The names that have every term as typed or, if `slipped`, all but one and a slip of that. The
+   * first term must be in the name itself or, if `byKind`, be exactly a word for its kind.
+   */
+  holding(terms: readonly Term[], slipped: boolean, byKind: boolean): number[] {
+    const openingRole = byKind ? Role.kind : Role.title;
+    const holders = terms.map((term, at) => this.holdersOf(term, at ? Role.street : openingRole));
     const names: number[] = [];
     for (let block = 0; block < holders[0]!.sure.length; block++) {
       let clean = -1;
@@ -95,9 +99,8 @@ export class NameIndex {
     return names;
   }
 
-  /** The term that opens a query must be in the name itself, or be exactly a word for its kind. */
-  private holdersOf(term: Term, opens: boolean): Holders {
-    const known = opens ? this.openers : this.holders;
+  private holdersOf(term: Term, upToRole: number): Holders {
+    const known = this.holders[upToRole]!;
     if (known.has(term)) return known.get(term)!;
     const { postings, postingStarts } = this;
     const sure = new Int32Array((this.owners.length >> 5) + 1);
@@ -105,7 +108,7 @@ export class NameIndex {
     for (const word of term.words) {
       const fit = term.fits[word];
       const bits = fit === Fit.slip ? loose : sure;
-      const lastRole = !opens ? Role.street : fit === Fit.exact ? Role.kind : Role.title;
+      const lastRole = upToRole === Role.kind && fit !== Fit.exact ? Role.title : upToRole;
       for (let at = postingStarts[word]!, end = postingStarts[word + 1]!; at < end; at++) {
         const posting = postings[at]!;
         if (roleIn(posting) <= lastRole) bits[posting >> 7]! |= 1 << ((posting >> 2) & 31);

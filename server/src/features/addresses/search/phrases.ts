@@ -44,6 +44,7 @@ const SPELLINGS: Record<string, string> = {
   'cach mang thang 8': 'cach mang thang tam|cmt8|cmt 8', 'xo viet nghe tinh': 'xvnt',
   'nam ky khoi nghia': 'nkkn|nam ki khoi nghia', 'nguyen thi minh khai': 'ntmk',
   'dien bien phu': 'dbp', '3/2': 'ba thang hai', '2/9': 'hai thang chin',
+  '30/4': 'ba muoi thang tu|30 thang tu',
 };
 
 /** English puts these after the name, and Vietnamese before it. */

@@ -22,6 +22,8 @@ const BROWSING_COST = 0.6;
 const BROWSING_COST_IN_AREA = 2.7;
 /** A match is left out when another fits the words better by this much. */
 const OUTCLASSED_BY = 2.9;
+/** Or when it is this far behind the best in all. */
+const OUTSCORED_BY = 5.5;
 
 export interface Match {
   entry: Entry;
@@ -71,7 +73,9 @@ export class Ranking {
     for (const slipped of [false, true]) for (const split of splits) this.consider(split, slipped);
     const matches = this.shortlist();
     const leastCost = Math.min(...matches.map(({ cost }) => cost));
-    return matches.filter(({ cost }) => cost < leastCost + OUTCLASSED_BY);
+    return matches.filter(
+      ({ cost, score }) => cost < leastCost + OUTCLASSED_BY && score >= this.scoreToBeat,
+    );
   }
 
   private consider(split: Split, slipped: boolean): void {
@@ -80,7 +84,8 @@ export class Ranking {
     const floor = splitCost + (slipped ? COSTS.slip : 0);
     if (floor + (areas?.leastCost ?? 0) > this.costToBeat) return;
     const categories = slipped ? [] : categoriesCalled(terms.map(({ text }) => text).join(' '));
-    for (const name of this.names.holding(terms, slipped)) {
+    const byKind = terms.length > 1 || categories.length > 0;
+    for (const name of this.names.holding(terms, slipped, byKind)) {
       const entry = this.names.entryOf(name);
       if (number && entry.category !== 'street') continue;
       const browsed = !number && categories.length > 0 && categories.includes(entry.category);
@@ -111,10 +116,11 @@ export class Ranking {
       return;
     this.matches.set(entry, { entry, number, cost, score });
     this.costToBeat = Math.min(this.costToBeat, cost + OUTCLASSED_BY);
+    this.scoreToBeat = Math.max(this.scoreToBeat, score - OUTSCORED_BY);
     if (this.matches.size < SHORTLIST * 2) return;
     const kept = this.shortlist();
     this.matches = new Map(kept.map((best) => [best.entry, best]));
-    this.scoreToBeat = kept.at(-1)!.score;
+    this.scoreToBeat = Math.max(this.scoreToBeat, kept.at(-1)!.score);
   }
 
   private shortlist(): Match[] {
