@@ -56,7 +56,7 @@ test("the pin reports where the user left the map, and not the map's own moves",
 });
 
 async function trackDriver() {
-  const feed = { move: (_position: LatLng) => {} };
+  const feed: { move(position: LatLng): void } = { move: () => {} };
   function LiveDriver() {
     const [position, setPosition] = useState(START);
     useEffect(() => void (feed.move = setPosition), []);
