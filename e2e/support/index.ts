@@ -48,6 +48,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   async world({}, use) {
     const { url, stop } = await startStandIn();
     try {

@@ -42,6 +42,12 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('react-native-maps', () => require('./maps'));
 
+// Replies reach the store between a test's steps, as on a phone, which React would warn of.
+const logError = console.error;
+console.error = (...parts) => {
+  if (!String(parts[0]).includes('not wrapped in act')) logError(...parts);
+};
+
 beforeEach(async () => {
   jest.clearAllMocks();
   await require('./phone').phone.reset();

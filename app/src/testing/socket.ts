@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { EventEmitter } from 'node:events';
 
 const events = new EventEmitter().setMaxListeners(0);
-const accept = async (_event: string, _payload: any): Promise<object> => ({ ok: true });
+const accept: (event: string, payload: any) => Promise<object> = async () => ({ ok: true });
 
 /** Stands in for the Socket.IO client. `push`, `drop` and `restore` play the server. */
 export const socket = {

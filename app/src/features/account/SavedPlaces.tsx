@@ -1,30 +1,26 @@
 import type { SavedPlace } from '@multiservice/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AddressPicker } from '../../shared/address-picker';
 import { useSavedPlacesQuery } from '../../shared/api';
-import { newId } from '../../shared/device';
 import { useCommon } from '../../shared/i18n';
 import { tw } from '../../shared/theme';
 import { Button, Card, ConfirmDialog, IconButton, List, Page, Row } from '../../shared/ui';
-import { useEditPlaceMutation, useRemovePlaceMutation, useSavePlaceMutation } from './api';
-import { NameDialog } from './NameDialog';
+import { useRemovePlaceMutation } from './api';
+import { PlaceDialog } from './PlaceDialog';
 import { useStrings } from './strings';
 
-interface Task {
-  kind: 'add' | 'rename' | 'remove';
-  place: SavedPlace;
-}
+type Task = { kind: 'edit'; place?: SavedPlace } | { kind: 'remove'; place: SavedPlace };
 
-function TaskDialog({ kind, place, onClose }: Task & { onClose: () => void }): ReactElement {
+function RemoveDialog({
+  place,
+  onClose,
+}: {
+  place: SavedPlace;
+  onClose: () => void;
+}): ReactElement {
   const t = useStrings();
   const common = useCommon();
-  const [savePlace] = useSavePlaceMutation();
-  const [editPlace] = useEditPlaceMutation();
   const [removePlace] = useRemovePlaceMutation();
-  const save = ({ id, ...named }: SavedPlace): Promise<unknown> =>
-    (kind === 'add' ? savePlace({ id, ...named }) : editPlace({ placeId: id, ...named })).unwrap();
-  if (kind !== 'remove') return <NameDialog place={place} onSave={save} onClose={onClose} />;
   return (
     <ConfirmDialog
       danger
@@ -40,12 +36,12 @@ function TaskDialog({ kind, place, onClose }: Task & { onClose: () => void }): R
 export function SavedPlaces(): ReactElement {
   const t = useStrings();
   const query = useSavedPlacesQuery();
-  const [picking, setPicking] = useState(false);
   const [task, setTask] = useState<Task>();
+  const close = (): void => setTask(undefined);
 
-  const action = (kind: 'rename' | 'remove', place: SavedPlace): ReactElement => (
+  const action = (kind: 'edit' | 'remove', place: SavedPlace): ReactElement => (
     <IconButton
-      icon={kind === 'rename' ? 'edit-2' : 'trash-2'}
+      icon={kind === 'edit' ? 'edit-2' : 'trash-2'}
       color="soft"
       label={t(kind, { name: place.label })}
       onPress={() => setTask({ kind, place })}
@@ -61,7 +57,7 @@ export function SavedPlaces(): ReactElement {
           needsConnection
           icon="plus"
           label={t('addPlace')}
-          onPress={() => setPicking(true)}
+          onPress={() => setTask({ kind: 'edit' })}
         />
       }
     >
@@ -76,7 +72,7 @@ export function SavedPlaces(): ReactElement {
               detail={place.address}
               right={
                 <View style={tw`flex-row`}>
-                  {action('rename', place)}
+                  {action('edit', place)}
                   {action('remove', place)}
                 </View>
               }
@@ -84,16 +80,8 @@ export function SavedPlaces(): ReactElement {
           </Card>
         )}
       />
-      {picking && (
-        <AddressPicker
-          title={t('addPlace')}
-          onPick={(point) =>
-            setTask({ kind: 'add', place: { ...point, id: newId(), label: point.label ?? '' } })
-          }
-          onClose={() => setPicking(false)}
-        />
-      )}
-      {task && <TaskDialog {...task} onClose={() => setTask(undefined)} />}
+      {task?.kind === 'edit' && <PlaceDialog place={task.place} onClose={close} />}
+      {task?.kind === 'remove' && <RemoveDialog place={task.place} onClose={close} />}
     </Page>
   );
 }

@@ -41,7 +41,7 @@ function VehicleFields({ control }: Props): ReactElement {
         control={control}
         name="provider.plate"
         label={t('plate')}
-        placeholder="51A-123.45"
+        hint={t('plateHint')}
         autoCapitalize="characters"
         autoCorrect={false}
       />

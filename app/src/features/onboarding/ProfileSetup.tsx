@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSaveProfileMutation, useSignOut } from '../../shared/api';
 import { useCommon } from '../../shared/i18n';
-import { Button, Callout, Labelled, LanguageChoice, Page } from '../../shared/ui';
+import { tw } from '../../shared/theme';
+import { Button, Callout, Labelled, LanguageChoice, Page, Text } from '../../shared/ui';
 import { useProfileForm } from './profile-form';
 import { ApplicationFields, NameField } from './ProfileFields';
 import { RoleChoice } from './RoleChoice';
@@ -28,12 +29,20 @@ export function ProfileSetup(): ReactElement {
     <Page
       title={t('setUp')}
       footer={
-        <Button
-          needsConnection
-          label={isProvider ? t('apply') : common('continue')}
-          busy={form.formState.isSubmitting}
-          onPress={form.submit((profile) => saveProfile(profile).unwrap())}
-        />
+        <>
+          {/* The application is longer than the screen, so its errors may be out of sight. */}
+          {form.formState.errors.provider && (
+            <Text color="danger" style={tw`text-center`}>
+              {t('fixFields')}
+            </Text>
+          )}
+          <Button
+            needsConnection
+            label={isProvider ? t('apply') : common('continue')}
+            busy={form.formState.isSubmitting}
+            onPress={form.submit((profile) => saveProfile(profile).unwrap())}
+          />
+        </>
       }
     >
       <NameField control={control} />

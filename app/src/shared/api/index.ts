@@ -1,5 +1,20 @@
 export { api, paged, read, write } from './api';
-export * from './common';
+export {
+  commonApi,
+  useDayPassQuery,
+  useHealthQuery,
+  useMeQuery,
+  useSavedPlacesQuery,
+  useSaveProfileMutation,
+  useSignOut,
+  useWalletQuery,
+} from './common';
 export { errorText, isUnanswered, refusalOf, type ApiError } from './errors';
-export * from './orders';
+export {
+  applyOrder,
+  applyOrderReply,
+  useActiveOrdersQuery,
+  useOrderHistoryInfiniteQuery,
+  useOrderQuery,
+} from './orders';
 export { SERVER_URL } from './server-url';

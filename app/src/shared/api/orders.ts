@@ -100,6 +100,8 @@ function putInLists(order: Order): Thunk<void, State> {
 /** Puts an order in every cache where it belongs, and returns its newest known version. */
 export function applyOrder(order: Order): Thunk<Order, State> {
   return (dispatch, state) => {
+    // Another request's 401 can sign the user out between a reply and this.
+    if (!state().session.signedIn) return order;
     const arg = { orderId: order.id };
     const known = ordersApi.endpoints.order.select(arg)(state()).data;
     if (known && known.version >= order.version) return known;

@@ -1,4 +1,4 @@
-export * from './connection';
+export { connectionChanged, connectionSlice, useIsOffline, watchNetwork } from './connection';
 export * from './foreground';
 export * from './ids';
 export * from './location';

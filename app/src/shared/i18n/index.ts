@@ -1,4 +1,10 @@
 export { useCommon } from './common';
 export { defineStrings } from './define-strings';
 export { useFormat } from './format';
-export * from './language';
+export {
+  languageChosen,
+  languageSlice,
+  selectLanguage,
+  useLanguage,
+  type WithLanguage,
+} from './language';

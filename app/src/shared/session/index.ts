@@ -1,3 +1,10 @@
 export { useRole, useSession, useUser } from './hooks';
 export { restoreSession, signIn, wipeDevice } from './lifecycle';
-export * from './slice';
+export {
+  sessionSlice,
+  signedIn,
+  signedOut,
+  userReceived,
+  type Session,
+  type WithSession,
+} from './slice';

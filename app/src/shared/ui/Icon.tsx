@@ -25,6 +25,11 @@ const MATERIAL = {
 
 const Material = createIconSet(MATERIAL, 'material-community', materialFont);
 
+/** Both at the start: in a browser, adding a font later reloads the other, which fails offline. */
+export async function loadIconFonts(): Promise<void> {
+  await Promise.allSettled([Feather.loadFont(), Material.loadFont()]);
+}
+
 export type IconName = keyof typeof Feather.glyphMap | keyof typeof MATERIAL;
 
 const isMaterial = (name: IconName): name is keyof typeof MATERIAL => name in MATERIAL;
