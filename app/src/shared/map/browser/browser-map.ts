@@ -89,6 +89,8 @@ export function openBrowserMap(
   );
   map.on('zoomstart', () => camera.aiming || props().onGesture());
   map.on('moveend', () => camera.aiming || props().onRest(camera.middle()));
+  // Leaflet only stretches its lines during a zoom, which misplaces one that changes meanwhile.
+  map.on('zoom', () => map.fire('viewreset'));
   map.on('click', ({ latlng }) => props().onTap(toLatLng(latlng)));
   addBaseLayer(map, tiles);
   camera.centreOn(props().centre, false);
