@@ -1,4 +1,5 @@
 import type { Geometry } from 'geojson';
+import { CITY_EXTENTS } from '../shared/map-pack';
 import { nameOf } from './names';
 import type { Tags } from './opl';
 import { featuresIn, select, type Job, type OsmFeature } from './osmium';
@@ -44,9 +45,9 @@ const city = (file: GeoJsonFile, extent: Box): Sheet => ({
 });
 
 const SHEETS: Sheet[] = [
-  city('basemap-hcmc.geojson.gz', [106.45, 10.6, 106.98, 11.08]),
-  city('basemap-hanoi.geojson.gz', [105.62, 20.85, 106.05, 21.28]),
-  city('basemap-danang.geojson.gz', [108.02, 15.82, 108.42, 16.18]),
+  city('basemap-hcmc.geojson.gz', CITY_EXTENTS.hcmc),
+  city('basemap-hanoi.geojson.gz', CITY_EXTENTS.hanoi),
+  city('basemap-danang.geojson.gz', CITY_EXTENTS.danang),
   {
     file: 'basemap-vietnam-water.geojson.gz',
     toleranceM: 30,

@@ -4,6 +4,13 @@ import { gunzipSync } from 'node:zlib';
 import { csvParseRows } from 'd3-dsv';
 import type { FeatureCollection } from 'geojson';
 
+/** West, south, east and north of what each city's `basemap-` file covers. */
+export const CITY_EXTENTS: Record<'hcmc' | 'hanoi' | 'danang', [number, number, number, number]> = {
+  hcmc: [106.45, 10.6, 106.98, 11.08],
+  hanoi: [105.62, 20.85, 106.05, 21.28],
+  danang: [108.02, 15.82, 108.42, 16.18],
+};
+
 /** Runs `use` on the text of one file of a map pack. Whatever goes wrong names the file. */
 function withFile<T>(dir: string, file: string, use: (text: string) => T): T {
   const path = join(dir, file);

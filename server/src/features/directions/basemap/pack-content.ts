@@ -1,6 +1,6 @@
 import { AREA_KINDS, LINE_KINDS, type RoadKind, type ShapeKind } from '@multiservice/domain';
 import { bundledLandmarks } from '../../../shared/bundled-places';
-import { readPackCsv, readPackGeoJson } from '../../../shared/map-pack';
+import { CITY_EXTENTS, readPackCsv, readPackGeoJson } from '../../../shared/map-pack';
 import { UNITS_PER_DEGREE, type Box } from '../path';
 import type { RoadClass, RoadNetwork } from '../roads/road-network';
 import { readCoast } from './coast';
@@ -15,7 +15,7 @@ import {
 } from './map-content';
 import { COUNTRY_NAMES, nameOf } from './place-names';
 
-const CITIES = ['hcmc', 'hanoi', 'danang'];
+const CITIES = Object.keys(CITY_EXTENTS);
 /** Up to this zoom the rough coast is exact enough, and it shows the neighbouring countries. */
 const COAST_UNTIL_ZOOM = 7;
 const CITY_DETAIL_FROM_ZOOM = 9;
@@ -98,11 +98,9 @@ function roadFinder(dir: string, roads: RoadNetwork): Finder<Shape> {
 }
 
 /** The areas that the city files cover in full. The national file's coarser water would blur them. */
-const CITY_BOXES = [
-  [106.45, 10.6, 106.98, 11.08],
-  [105.62, 20.85, 106.05, 21.28],
-  [108.02, 15.82, 108.42, 16.18],
-].map((box) => box.map((degrees) => degrees * UNITS_PER_DEGREE) as Box);
+const CITY_BOXES = Object.values(CITY_EXTENTS).map(
+  (box) => box.map((degrees) => degrees * UNITS_PER_DEGREE) as Box,
+);
 
 const isInCity = ([west, south, east, north]: Box): boolean =>
   CITY_BOXES.some(
