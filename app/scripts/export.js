@@ -1,5 +1,4 @@
 // A release export. Its arguments go on to `expo export`, such as `-p web`.
-// Expo's experimental tree shaking stays off: it drops exports that are made by destructuring.
 const { spawnSync } = require('node:child_process');
 
 const { status } = spawnSync(
