@@ -1,10 +1,10 @@
 import { api } from '../shared/api';
-import { connectionSlice, locationSlice } from '../shared/device';
+import { connectionSlice, whereaboutsSlice } from '../shared/device';
 import { languageSlice } from '../shared/i18n';
 import { sessionSlice } from '../shared/session';
 
 /** What belongs to the phone, and so outlives a sign-out. */
-export const DEVICE_SLICES = [api, connectionSlice, languageSlice, locationSlice] as const;
+export const DEVICE_SLICES = [api, connectionSlice, languageSlice, whereaboutsSlice] as const;
 
 /** What belongs to the user, and is wiped when the user changes. */
 export const USER_SLICES = [

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { useSaveProfileMutation } from '../../shared/api';
 import { useIsOffline } from '../../shared/device';
-import { useLanguage } from '../../shared/i18n';
+import { useUiLanguage } from '../../shared/i18n';
 import { useUser } from '../../shared/session';
 
 /** Tells the server, which words its refusals in the account's language, of this phone's choice. */
 export function LanguageSync(): null {
   const { name, role, language: onAccount } = useUser();
-  const language = useLanguage();
+  const language = useUiLanguage();
   const offline = useIsOffline();
   const [saveProfile] = useSaveProfileMutation();
   useEffect(() => {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { nameOf } from '../../shared/address-picker';
 import { errorText, useActiveOrdersQuery, useOrderHistoryInfiniteQuery } from '../../shared/api';
-import { useCommon, useFormat, useLanguage } from '../../shared/i18n';
+import { useCommon, useFormat, useUiLanguage } from '../../shared/i18n';
 import { useStack } from '../../shared/routes';
 import { tw } from '../../shared/theme';
 import { Card, itemsOf, Row, ServiceMark, Skeleton, Tap, Text } from '../../shared/ui';
@@ -41,7 +41,7 @@ function OrderRow({ order }: { order: Order }): ReactElement {
 export function Orders(): ReactElement {
   const t = useStrings();
   const common = useCommon();
-  const language = useLanguage();
+  const language = useUiLanguage();
   const active = useActiveOrdersQuery().data ?? [];
   const history = useOrderHistoryInfiniteQuery({});
   const shown = active.length ? active : itemsOf(history.data).slice(0, RECENT_SHOWN);

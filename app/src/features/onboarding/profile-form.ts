@@ -12,7 +12,7 @@ import {
 } from '@multiservice/domain';
 import { z } from 'zod';
 import { useZodForm, type ZodForm } from '../../shared/form';
-import { useLanguage } from '../../shared/i18n';
+import { useUiLanguage } from '../../shared/i18n';
 
 /** Every role's fields, so that trying another role loses nothing that was typed. */
 interface TypedProfile {
@@ -39,7 +39,7 @@ function toRequest(typed: TypedProfile, language: Language): z.input<typeof prof
 }
 
 export function useProfileForm(user?: User): ProfileForm {
-  const language = useLanguage();
+  const language = useUiLanguage();
   const schema = z
     .custom<TypedProfile>()
     .transform((typed) => toRequest(typed, language))

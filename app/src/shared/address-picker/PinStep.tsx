@@ -2,7 +2,7 @@ import { isInVietnam, REFUSALS, type LatLng, type Point } from '@multiservice/do
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCommon, useLanguage } from '../i18n';
+import { useCommon, useUiLanguage } from '../i18n';
 import { TripMap } from '../map';
 import { shadows, tw } from '../theme';
 import { Button, Callout, IconButton, Row, Text } from '../ui';
@@ -25,7 +25,7 @@ interface Props extends PinStart {
 export function PinStep({ centre, unplaced, kind, note, onPick, onBack }: Props): ReactElement {
   const t = useStrings();
   const common = useCommon();
-  const language = useLanguage();
+  const language = useUiLanguage();
   const { top, bottom } = useSafeAreaInsets();
   const [pin, setPin] = useState<LatLng | null>(centre);
   const named = useAddressAt(unplaced ? null : pin);

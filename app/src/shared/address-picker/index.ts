@@ -1,4 +1,4 @@
-export { AddressField, AddressInput } from './AddressInput';
+export { AddressField, AddressButton } from './AddressField';
 export { AddressPicker } from './AddressPicker';
 export { LocationNote } from './LocationNote';
 export { nameOf, useAddressAt } from './places';

@@ -16,7 +16,7 @@ const FIX_TIMEOUT_MS = 12_000;
 // `maximumAge` is for browsers, where expo-location otherwise accepts a fix of any age.
 const FIX_OPTIONS = { accuracy: Location.Accuracy.High, maximumAge: 0 };
 
-export const locationSlice = createSlice({
+export const whereaboutsSlice = createSlice({
   name: 'location',
   initialState: { status: 'unknown', position: null } as Whereabouts,
   reducers: { located: (_, { payload }: PayloadAction<Whereabouts>) => payload },
@@ -50,7 +50,7 @@ const refreshWhereabouts =
   (ask: boolean): Thunk<Promise<Whereabouts>> =>
   async (dispatch) => {
     const found = await findWhereabouts(ask);
-    if (found.status !== 'unknown') dispatch(locationSlice.actions.located(found));
+    if (found.status !== 'unknown') dispatch(whereaboutsSlice.actions.located(found));
     return found;
   };
 
@@ -62,7 +62,7 @@ export function useWhereabouts({ ask = false } = {}): Whereabouts & {
   locate: () => Promise<Whereabouts>;
 } {
   const dispatch = useAppDispatch();
-  const whereabouts = useSelector(locationSlice.selectSlice);
+  const whereabouts = useSelector(whereaboutsSlice.selectSlice);
   useEffect(() => void dispatch(refreshWhereabouts(ask)), [ask, dispatch]);
   useOnForeground(() => void dispatch(refreshWhereabouts(false)));
   const locate = useCallback(() => dispatch(refreshWhereabouts(true)), [dispatch]);

@@ -5,7 +5,7 @@ import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { api, errorText } from '../api';
 import { asFilePart, HAS_CAMERA } from '../device/pictures';
-import { useLanguage } from '../i18n';
+import { useUiLanguage } from '../i18n';
 import { tw } from '../theme';
 import { Button, Labelled, Photo } from '../ui';
 import { useStrings } from '../ui/strings';
@@ -44,7 +44,7 @@ export function PhotoField<Typed extends FieldValues, Clean>(
 ): ReactElement {
   const { control, name, label, hint } = props;
   const t = useStrings();
-  const language = useLanguage();
+  const language = useUiLanguage();
   const { value, onChange, error } = useField(control, name);
   const [upload, { isLoading }] = useUploadPhotoMutation();
   const [failure, setFailure] = useState<string>();

@@ -2,7 +2,7 @@ import { formatPhone, readAmount, readPhone } from '@multiservice/domain';
 import type { ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { formatWithMask } from 'react-native-mask-input';
-import { useFormat, useLanguage } from '../i18n';
+import { useFormat, useUiLanguage } from '../i18n';
 import { ChoiceGroup, Input, Labelled, type InputProps, type Option } from '../ui';
 import { useField, type FieldProps } from './use-field';
 
@@ -32,7 +32,7 @@ export function AmountField<Typed extends FieldValues, Clean>(
   props: TextFieldProps<Typed, Clean>,
 ): ReactElement {
   const format = useFormat();
-  const language = useLanguage();
+  const language = useUiLanguage();
   const amount = readAmount(String(useWatch({ control: props.control, name: props.name }) ?? ''));
   return (
     <TextField

@@ -6,7 +6,7 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
-import { useLanguage } from '../i18n';
+import { useUiLanguage } from '../i18n';
 
 export interface FieldProps<Typed extends FieldValues, Clean> {
   control: Control<Typed, unknown, Clean>;
@@ -20,7 +20,7 @@ export function useField<Typed extends FieldValues, Clean>(
   control: Control<Typed, unknown, Clean>,
   name: Path<Typed>,
 ): ControllerRenderProps<Typed, Path<Typed>> & { error: string | undefined } {
-  const language = useLanguage();
+  const language = useUiLanguage();
   const { field, fieldState } = useController({ control, name });
   const { error } = fieldState;
   const isWorded = !error || error.type === 'server';

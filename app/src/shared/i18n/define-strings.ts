@@ -1,6 +1,6 @@
 import type { Language } from '@multiservice/domain';
 import { I18n } from 'i18n-js';
-import { useLanguage } from './language';
+import { useUiLanguage } from './language';
 
 /** Text with `{name}` gaps, or its singular and plural, chosen by the value `count`. */
 type Phrase = string | { one: string; other: string };
@@ -20,6 +20,6 @@ export function defineStrings<Key extends string>(phrases: {
     (key, values) =>
       i18n.t(key, { ...values, locale });
   const translators = { en: translator('en'), vi: translator('vi') };
-  const useStrings = (): Translate<Key> => translators[useLanguage()];
+  const useStrings = (): Translate<Key> => translators[useUiLanguage()];
   return Object.assign(useStrings, { in: (language: Language) => translators[language] });
 }

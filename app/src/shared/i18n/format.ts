@@ -1,5 +1,5 @@
 import { formatNumber, formatVietnamTime, formatVnd, type Language } from '@multiservice/domain';
-import { useLanguage } from './language';
+import { useUiLanguage } from './language';
 
 type Moment = string | number | Date;
 
@@ -26,4 +26,4 @@ const formatIn = (language: Language): Format => ({
 
 const FORMATS = { en: formatIn('en'), vi: formatIn('vi') };
 
-export const useFormat = (): Format => FORMATS[useLanguage()];
+export const useFormat = (): Format => FORMATS[useUiLanguage()];

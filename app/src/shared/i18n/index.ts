@@ -5,6 +5,6 @@ export {
   languageChosen,
   languageSlice,
   selectLanguage,
-  useLanguage,
+  useUiLanguage,
   type WithLanguage,
 } from './language';

@@ -22,4 +22,4 @@ const deviceLanguage: Language = getLocales()[0].languageCode === 'vi' ? 'vi' : 
 export const selectLanguage = ({ language, session }: WithLanguage): Language =>
   language.chosen ?? session.user?.language ?? deviceLanguage;
 
-export const useLanguage = (): Language => useSelector(selectLanguage);
+export const useUiLanguage = (): Language => useSelector(selectLanguage);

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { api } from '../api';
 import { isInForeground, useIsInForeground } from '../device';
 import { notify, onNotificationTap } from '../device/notifications';
-import { useCommon, useLanguage } from '../i18n';
+import { useCommon, useUiLanguage } from '../i18n';
 import { useAppDispatch } from '../store';
 import { shadows, tw } from '../theme';
 import { Icon, IconButton, Tap, Text } from '../ui';
@@ -28,7 +28,7 @@ const isAboutSame = (a: Notice, b: Notice): boolean =>
 /** Shows the user's notices one at a time, whether or not notifications are allowed. */
 export function NoticeBanner({ onOpen, besideBack }: Props): ReactElement | null {
   const dispatch = useAppDispatch();
-  const language = useLanguage();
+  const language = useUiLanguage();
   const common = useCommon();
   const { top } = useSafeAreaInsets();
   const inForeground = useIsInForeground();

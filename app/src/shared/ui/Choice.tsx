@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@multiservice/domain';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { languageChosen, useCommon, useLanguage } from '../i18n';
+import { languageChosen, useCommon, useUiLanguage } from '../i18n';
 import { useAppDispatch } from '../store';
 import { tw } from '../theme';
 import { Tap, type Styled } from './Button';
@@ -94,7 +94,7 @@ export function LanguageChoice({ style }: Styled): ReactElement {
     <ChoiceGroup
       label={useCommon()('language')}
       options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
-      value={useLanguage()}
+      value={useUiLanguage()}
       onChange={(language) => dispatch(languageChosen(language))}
       style={style}
     />

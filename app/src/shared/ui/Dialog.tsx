@@ -1,9 +1,9 @@
 import { explainIssue, reason as reasonRule } from '@multiservice/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, Platform, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { errorText } from '../api';
-import { useCommon, useLanguage } from '../i18n';
+import { useCommon, useUiLanguage } from '../i18n';
 import { tw } from '../theme';
 import { Button } from './Button';
 import { Chip } from './Choice';
@@ -24,7 +24,8 @@ export const Dialog = ({ title, message, onClose, children }: DialogProps): Reac
     transparent
     statusBarTranslucent
     navigationBarTranslucent
-    animationType="fade"
+    // In a browser a fading dialog takes the focus late, even from one that it has opened since.
+    animationType={Platform.OS === 'web' ? 'none' : 'fade'}
     aria-label={title}
     onRequestClose={onClose}
   >
@@ -56,7 +57,7 @@ interface ConfirmProps extends DialogProps {
 export function ConfirmDialog(props: ConfirmProps): ReactElement {
   const { confirmLabel, cancelLabel, danger, onConfirm, children, ...dialog } = props;
   const common = useCommon();
-  const language = useLanguage();
+  const language = useUiLanguage();
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
   const confirm = async (): Promise<void> => {
@@ -99,7 +100,7 @@ interface ReasonProps extends Omit<ConfirmProps, 'onConfirm'> {
 export function ReasonDialog(props: ReasonProps): ReactElement {
   const { suggestions, onConfirm, children, ...dialog } = props;
   const common = useCommon();
-  const language = useLanguage();
+  const language = useUiLanguage();
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
   const { data: reason, error } = reasonRule.safeParse(typed);

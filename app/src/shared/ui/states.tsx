@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { errorText, type ApiError } from '../api';
-import { useCommon, useLanguage } from '../i18n';
+import { useCommon, useUiLanguage } from '../i18n';
 import { tw } from '../theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -58,7 +58,7 @@ export interface QueryState {
 export function Pending({ query }: { query: QueryState }): ReactElement {
   const t = useStrings();
   const common = useCommon();
-  const language = useLanguage();
+  const language = useUiLanguage();
   if (!query.error) return <Skeleton />;
   const offline = (query.error as ApiError).kind === 'offline';
   return (

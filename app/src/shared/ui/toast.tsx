@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { errorText, type ApiError } from '../api';
-import { useLanguage } from '../i18n';
+import { useUiLanguage } from '../i18n';
 import { shadows, tw } from '../theme';
 import { Callout, type Tone } from './display';
 
@@ -14,7 +14,7 @@ export function showToast(text: string, tone: Tone = 'success'): void {
 
 /** Shows any failed request as a toast, in the user's language. */
 export function useShowError(): (error: unknown) => void {
-  const language = useLanguage();
+  const language = useUiLanguage();
   return useCallback(
     (error) => {
       if ((Object(error) as ApiError).kind !== 'dropped')

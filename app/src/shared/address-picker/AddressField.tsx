@@ -17,7 +17,7 @@ interface Props extends Pick<PickerProps, 'kind' | 'value' | 'near'> {
 }
 
 /** Looks like a text field and opens the picker. Its accessible name is "label: address". */
-export function AddressInput({ label, hint, error, onChange, ...picker }: Props): ReactElement {
+export function AddressButton({ label, hint, error, onChange, ...picker }: Props): ReactElement {
   const { value, kind = 'dropoff' } = picker;
   const t = useStrings();
   const [open, setOpen] = useState(false);
@@ -53,11 +53,11 @@ export function AddressInput({ label, hint, error, onChange, ...picker }: Props)
   );
 }
 
-/** `AddressInput` as a field of a form. */
+/** `AddressButton` as a field of a form. */
 export function AddressField<Typed extends FieldValues, Clean>(
   props: FieldProps<Typed, Clean> & Pick<Props, 'kind' | 'near'>,
 ): ReactElement {
   const { control, name, ...input } = props;
   const { value, onChange, error } = useField(control, name);
-  return <AddressInput {...input} value={value} onChange={onChange} error={error} />;
+  return <AddressButton {...input} value={value} onChange={onChange} error={error} />;
 }
