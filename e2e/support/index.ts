@@ -91,7 +91,7 @@ export const openTab = (page: Page, name: string) =>
 
 /** Chooses the first place found for `search` in the open address picker. */
 export async function pickAddress(page: Page, search: string) {
-  const picker = page.getByRole('dialog');
+  const picker = page.getByRole('dialog').last();
   await picker.getByRole('searchbox').fill(search);
   await picker.getByRole('button', { name: search }).first().click();
 }
