@@ -74,6 +74,11 @@ export const ACCOUNT_REFUSALS = {
     'Việc của chính bạn phải do quản trị viên khác quyết định',
   ),
   already_decided: refusal(409, 'This was already decided', 'Yêu cầu này đã được xử lý'),
+  applicant_leaving: refusal(
+    409,
+    'This applicant has asked to be deleted. Decide on that first',
+    'Người này đã yêu cầu xóa tài khoản. Hãy xử lý yêu cầu đó trước',
+  ),
   cannot_suspend: refusal(
     409,
     'Only an active account can be suspended',

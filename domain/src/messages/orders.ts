@@ -12,6 +12,11 @@ export const ORDER_REFUSALS = {
     'A trip can be at most {maxKm} km',
     'Một chuyến dài tối đa {maxKm} km',
   ),
+  shop_too_far: refusal(
+    400,
+    'This shop delivers within {maxKm} km',
+    'Cửa hàng chỉ giao trong phạm vi {maxKm} km',
+  ),
   price_changed: refusal(
     409,
     'The price is now {totalVnd} VND. Check it and confirm again',
@@ -62,6 +67,7 @@ export const ORDER_REFUSALS = {
   ),
   already_reported: refusal(409, 'You already reported this order', 'Bạn đã báo sự cố cho đơn này'),
   offer_closed: refusal(409, 'This offer is no longer open', 'Cuốc này không còn nữa'),
+  offer_unknown: refusal(404, 'This offer is no longer open', 'Cuốc này không còn nữa'),
   location_needed: refusal(
     400,
     'Allow location to go online',
@@ -69,13 +75,8 @@ export const ORDER_REFUSALS = {
   ),
   chat_closed: refusal(
     409,
-    'Chat is open from acceptance until the order ends',
-    'Chỉ có thể nhắn tin từ lúc đơn được nhận đến khi kết thúc',
-  ),
-  chat_full: refusal(
-    409,
-    'This chat has reached its limit of {max} messages',
-    'Cuộc trò chuyện đã đạt giới hạn {max} tin nhắn',
+    'This order has ended, and its chat with it',
+    'Đơn đã kết thúc nên không thể nhắn tin nữa',
   ),
   calling_unavailable: refusal(
     409,
