@@ -1,0 +1,116 @@
+// Who may be offered which order. Every query here shares one definition of that.
+import {
+  after,
+  METRES_PER_DEGREE,
+  OFFER_RADIUS_M,
+  POSITION_SILENT_MS,
+  type LatLng,
+} from '@multiservice/domain';
+import { sql } from 'drizzle-orm';
+import { arg, statement } from '../../shared/database/prepared';
+import type { Reader, Tx } from '../../shared/server';
+import { SWEEP_BATCH } from '../../shared/sweeps';
+import type { Dispatch } from './tables';
+
+const CELLS_PER_DEGREE = 100;
+const CELLS_PER_ROW = 360 * CELLS_PER_DEGREE;
+/** A cell is at least this wide anywhere in Vietnam. */
+const CELL_M = 1000;
+/** Most searches end within the first radius, which reads a thirteenth of the cells. */
+const RADII_M = [CELL_M, OFFER_RADIUS_M];
+
+export const cellOf = ({ lat, lng }: LatLng): number =>
+  Math.floor(lat * CELLS_PER_DEGREE) * CELLS_PER_ROW + Math.floor(lng * CELLS_PER_DEGREE);
+
+/** What to add to a cell's number to get each cell that a radius reaches. */
+function stepsWithin(radiusM: number): number[] {
+  const reach = radiusM / CELL_M;
+  const steps = Array.from({ length: 2 * reach + 1 }, (_, index) => index - reach);
+  return steps.flatMap((north) => steps.map((east) => north * CELLS_PER_ROW + east));
+}
+
+// `d` is the order's dispatch, `pos` a driver's position and `p` their profile. Over 5 km the flat
+// distance is within a metre of the great circle.
+const METRES = sql.raw(
+  `${METRES_PER_DEGREE} * sqrt((pos.lat - d.lat) ^ 2 + ((pos.lng - d.lng) * cos(radians(d.lat))) ^ 2)`,
+);
+
+// Being online implies an active account and today's pass: losing either ends `online_until`.
+const MAY_BE_OFFERED = sql`
+  p.user_id = pos.driver_id
+  and ${METRES} <= ${arg('radiusM')}
+  and pos.heard_at > ${arg('heardSince')}
+  and p.online_until > ${arg('now')}
+  and d.type = any(p.service_types)
+  and coalesce(d.vehicle_class = p.vehicle_class, true)
+  and pos.driver_id <> all(d.asked)
+  and not exists (select from dispatches busy where busy.driver_id = pos.driver_id)`;
+
+const within = (radiusM: number, now: Date): object => ({
+  radiusM,
+  now,
+  heardSince: after(now, -POSITION_SILENT_MS),
+});
+
+export interface Candidate {
+  driverId: string;
+  metres: number;
+  onlineUntilMs: number;
+}
+
+// A driver whom another booking is claiming is skipped and never waited for, so this lock may be
+// taken while holding an order's.
+const nearest = statement<Candidate>(sql`
+  select pos.driver_id as "driverId", ${METRES} as metres,
+    (extract(epoch from p.online_until) * 1000)::float8 as "onlineUntilMs"
+  from (
+    select ${arg('lat')}::float8 as lat, ${arg('lng')}::float8 as lng, ${arg('type')}::text as type,
+      ${arg('vehicleClass')}::text as vehicle_class, ${arg('asked')}::uuid[] as asked
+  ) d, positions pos, providers p
+  where pos.cell = any(${arg('cells')}::int[]) and ${MAY_BE_OFFERED}
+  order by metres, p.idle_since limit 1
+  for no key update of p skip locked`);
+
+export type Search = Pick<Dispatch, 'lat' | 'lng' | 'type' | 'vehicleClass' | 'asked'>;
+
+const RINGS = RADII_M.map((radiusM) => ({ radiusM, steps: stepsWithin(radiusM) }));
+
+/** Locks the nearest driver who may be offered an order. Ties go to the longest idle. */
+export async function lockNearestDriver(tx: Tx, search: Search): Promise<Candidate | undefined> {
+  const centre = cellOf(search);
+  for (const { radiusM, steps } of RINGS) {
+    const cells = `{${steps.map((step) => centre + step).join()}}`;
+    const [driver] = await nearest(tx.db, { ...search, ...within(radiusM, tx.now), cells });
+    if (driver) return driver;
+  }
+  return undefined;
+}
+
+const oldestFor = statement<{ orderId: string }>(sql`
+  select d.order_id as "orderId" from dispatches d, positions pos, providers p
+  where d.driver_id is null and pos.driver_id = ${arg('driverId')} and ${MAY_BE_OFFERED}
+  order by d.seq limit 1`);
+
+/** The order that has waited longest among those that one driver may be offered. */
+export const oldestWaitingFor = async (
+  { db, now }: Reader,
+  driverId: string,
+): Promise<string | undefined> =>
+  (await oldestFor(db, { driverId, ...within(OFFER_RADIUS_M, now) }))[0]?.orderId;
+
+const matchable = statement<{ orderId: string }>(sql`
+  select d.order_id as "orderId" from dispatches d
+  cross join lateral (
+    select from positions pos, providers p
+    where pos.cell = any(array(
+        select floor(d.lat * ${sql.raw(String(CELLS_PER_DEGREE))})::int * ${sql.raw(String(CELLS_PER_ROW))}
+          + floor(d.lng * ${sql.raw(String(CELLS_PER_DEGREE))})::int + step
+        from unnest(${arg('steps')}::int[]) step))
+      and ${MAY_BE_OFFERED}
+    limit 1
+  ) driver
+  where d.driver_id is null order by d.seq limit ${sql.raw(String(SWEEP_BATCH - 1))}`);
+
+/** Waiting orders that some driver could now be offered, oldest first. */
+export const matchableOrders = ({ db, now }: Reader): Promise<{ orderId: string }[]> =>
+  matchable(db, { steps: RINGS.at(-1)!.steps, ...within(OFFER_RADIUS_M, now) });
