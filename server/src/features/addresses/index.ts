@@ -1,1 +1,2 @@
 export { openAddressBook, type AddressBook } from './address-book';
+export { installAddresses } from './routes';

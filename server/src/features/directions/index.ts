@@ -1,1 +1,2 @@
 export { openRoadMap, type RoadMap } from './road-map';
+export { installDirections } from './routes';
