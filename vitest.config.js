@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{domain,server}/src/**/*.test.ts'],
+    globalSetup: 'server/src/testing/global-setup.ts',
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

@@ -10,13 +10,13 @@
 // Build the web app first: `npm run export -w app -- -p web`.
 import type { Language, LatLng } from '@multiservice/domain';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
-import { MARKET } from './places';
+import { MARKET } from '../../server/src/testing/places';
 import { startStandIn } from './stand-in';
-import { World, type Person } from './world';
+import { World, type Person } from '../../server/src/testing/world';
 
 export { expect };
-export * from './places';
-export * from './world';
+export * from '../../server/src/testing/places';
+export * from '../../server/src/testing/world';
 
 /** Ten in the morning on a Monday in Vietnam. The stand-in's clock starts here and runs on. */
 export const MORNING = '2030-03-04T10:00:00+07:00';

@@ -46,6 +46,7 @@ export class Server implements Reader {
   readonly sweeps: Sweeps;
   readonly limiter: RateLimiter;
   private readonly clock: Clock;
+  private closing?: Promise<void>;
   private readonly closers: (() => unknown)[] = [];
 
   static async open(options: ServerOptions, findVisitor: FindVisitor): Promise<Server> {
@@ -124,7 +125,11 @@ export class Server implements Reader {
   }
 
   /** Finishes the requests under way and sends the sockets to another process. */
-  async close(): Promise<void> {
+  close(): Promise<void> {
+    return (this.closing ??= this.drain());
+  }
+
+  private async drain(): Promise<void> {
     this.realtime.refuseSockets();
     await Promise.all([this.http.fastify.close(), this.sweeps.stop()]);
     await Promise.all(this.closers.map((closer) => closer()));

@@ -1,5 +1,7 @@
 // Shortcuts through the public API, for arranging what a test is not about.
 import {
+  nextStep,
+  type OrderState,
   routes,
   SERVICES_OF_ROLE,
   toHttpCall,
@@ -26,7 +28,7 @@ export const aPicture = () =>
 export interface Person {
   token: string;
   user: User;
-  /** Calls a route as this person. A refusal throws. */
+  /** Calls a route as this person. A refusal throws an error with its `status`, `code`, `said`, `fields` and `details`. */
   call<R extends Route>(route: R, args?: ArgsOf<R>): Promise<ReplyOf<R>>;
 }
 
@@ -44,7 +46,7 @@ export class World {
 
   constructor(readonly url: string) {}
 
-  private async send(method: string, path: string, body?: object, token?: string): Promise<any> {
+  async send(method: string, path: string, body?: object, token?: string): Promise<any> {
     const isJson = body && !(body instanceof FormData);
     const response = await fetch(this.url + path, {
       method,
@@ -55,7 +57,16 @@ export class World {
       body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
     });
     const text = await response.text();
-    if (!response.ok) throw new Error(`${method} ${path}: ${response.status} ${text}`);
+    if (!response.ok) {
+      const error = new Error(`${method} ${path}: ${response.status} ${text}`);
+      const refusal = text.startsWith('{') ? JSON.parse(text).error : undefined;
+      throw Object.assign(error, {
+        status: response.status,
+        ...refusal,
+        said: refusal?.message,
+        message: error.message,
+      });
+    }
     return text ? JSON.parse(text) : undefined;
   }
 
@@ -117,8 +128,13 @@ export class World {
   /** Approves or, given a reason, rejects what this person has in the Review queue. */
   async decide(person: Person, kind: string, reason?: string) {
     const admin = await this.admin();
-    const { items } = await admin.call(routes.reviewQueue, { limit: 100 });
-    const itemId = items.find((item) => item.kind === kind && item.userId === person.user.id)!.id;
+    let itemId: string | undefined;
+    for (let cursor: string | null = '0'; cursor && !itemId;) {
+      const page = await admin.call(routes.reviewQueue, { limit: 100, cursor });
+      itemId = page.items.find((item) => item.kind === kind && item.userId === person.user.id)?.id;
+      cursor = page.nextCursor;
+    }
+    if (!itemId) throw new Error(`The Review queue has no ${kind} of this person`);
     await (reason
       ? admin.call(routes.reject, { itemId, reason })
       : admin.call(routes.approve, { itemId }));
@@ -168,4 +184,14 @@ export class World {
       ...changes,
     });
   }
+
+  /** The driver accepts their offer and steps the ride on as far as `until`. */
+  async drive(driver: Person, orderId: string, until: OrderState = 'completed') {
+    let order = await driver.call(routes.acceptOrder, { orderId });
+    while (order.state !== until)
+      order = await driver.call(routes.stepOrder, { orderId, state: nextStep(order)!.to });
+    return order;
+  }
+
+  balanceOf = async (person: Person) => (await person.call(routes.wallet)).balanceVnd;
 }
