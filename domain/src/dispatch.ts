@@ -33,6 +33,8 @@ export const offer = z.object({
   /** From the driver to the pickup. */
   pickupKm: z.number(),
   payVnd: z.int(),
+  /** What the customer pays: more than `payVnd` by what a courier owes the shop on a cash order. */
+  totalVnd: z.int(),
   payMethod: z.enum(PAY_METHODS),
   packageSize: z.enum(PACKAGE_SIZES).nullable(),
   weightKg: z.number().nullable(),

@@ -200,6 +200,7 @@ export class Offers {
       distanceKm: order.distanceKm,
       pickupKm,
       payVnd: order.fareVnd + order.deliveryFeeVnd,
+      totalVnd: order.totalVnd,
       payMethod: order.payMethod,
       packageSize: order.packageSize,
       weightKg: order.weightKg,
