@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { Account, LanguageSync, SavedPlaces } from '../features/account';
 import { Home } from '../features/home';
 import { EditProfile, ProfileSetup, SignIn, Waiting } from '../features/onboarding';
+import { AbandonRetry } from '../shared/ordering';
 import type { StackParams, TabName } from '../shared/routes';
 
 /** A tab that is not listed here is left out of the bar. */
@@ -37,6 +38,7 @@ export const ENTRY_SCREENS = { SignIn, ProfileSetup };
 /** Mounted above the screens for as long as a user of one of these roles is signed in. */
 export const ALWAYS_ON: { roles: readonly Role[]; Component: ComponentType }[] = [
   // Customers
+  { roles: ['customer'], Component: AbandonRetry },
   // Providers
   // Everyone
   { roles: ROLES, Component: LanguageSync },

@@ -1,6 +1,7 @@
 import { api } from '../shared/api';
 import { connectionSlice, whereaboutsSlice } from '../shared/device';
 import { languageSlice } from '../shared/i18n';
+import { orderAttemptSlice } from '../shared/ordering';
 import { sessionSlice } from '../shared/session';
 
 /** What belongs to the phone, and so outlives a sign-out. */
@@ -9,5 +10,6 @@ export const DEVICE_SLICES = [api, connectionSlice, languageSlice, whereaboutsSl
 /** What belongs to the user, and is wiped when the user changes. */
 export const USER_SLICES = [
   sessionSlice,
+  orderAttemptSlice,
   //
 ] as const;

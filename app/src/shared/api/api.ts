@@ -15,6 +15,7 @@ const TAGS = [
   'Earnings',
   'Places',
   'Destinations',
+  'Quote',
   'Order',
   'OrderHistory',
   'Offer',

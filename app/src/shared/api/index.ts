@@ -13,8 +13,10 @@ export { errorText, isUnanswered, refusalOf, type ApiError } from './errors';
 export {
   applyOrder,
   applyOrderReply,
+  forgetOrder,
   useActiveOrdersQuery,
   useOrderHistoryInfiniteQuery,
   useOrderQuery,
+  type WithOrders,
 } from './orders';
 export { SERVER_URL } from './server-url';

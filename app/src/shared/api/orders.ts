@@ -15,6 +15,8 @@ import { api, BY_CURSOR } from './api';
 
 type State = WithSession & { api: ReturnType<typeof api.reducer> };
 
+export type { State as WithOrders };
+
 type Dispatcher = { dispatch: ThunkDispatch<State, unknown, UnknownAction> };
 
 const ordersApi = api.injectEndpoints({
@@ -115,6 +117,20 @@ export function applyOrder(order: Order): Thunk<Order, State> {
     if (known ? !isActive(order.state) : isActive(order.state))
       dispatch(api.util.invalidateTags(['Wallet', 'Earnings', 'OrderHistory', 'Destinations']));
     return order;
+  };
+}
+
+/** Takes an abandoned order, which the server has deleted, out of every cache. */
+export function forgetOrder(orderId: string): Thunk<void, State> {
+  return (dispatch) => {
+    const { patchQueryData, updateQueryData, invalidateTags } = ordersApi.util;
+    dispatch(patchQueryData('order', { orderId }, [{ op: 'replace', path: [], value: undefined }]));
+    dispatch(
+      updateQueryData('activeOrders', undefined, (active) =>
+        active.filter(({ id }) => id !== orderId),
+      ),
+    );
+    dispatch(invalidateTags(['Wallet', 'OrderHistory', 'Destinations']));
   };
 }
 

@@ -8,7 +8,10 @@ export function UnsavedGuard({ when }: { when: boolean }): ReactElement | null {
   const t = useStrings();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  // Only a flow that has done its job pops to the top, and then nothing is lost.
+  usePreventRemove(when, ({ data: { action } }) =>
+    action.type === 'POP_TO_TOP' ? navigation.dispatch(action) : setLeaving(action),
+  );
   if (!leaving) return null;
   return (
     <ConfirmDialog
