@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './addresses';
 export * from './contact';
+export * from './deletion';
 export * from './directions';
 export * from './dispatch';
 export * from './events';

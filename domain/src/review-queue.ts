@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { user } from './accounts';
+import { deletionReview } from './deletion';
 import { id, instant, reason } from './fields';
 import { PARTIES } from './order-states';
 import { order } from './orders';
@@ -12,6 +13,7 @@ export type ReviewKind = (typeof REVIEW_KINDS)[number];
 /** What an admin needs to decide. Each item has the one field that is named for its kind. */
 const reviewDetails = z.object({
   topup: z.object({ amountVnd: z.int(), reference: z.string() }).optional(),
+  deletion: deletionReview.optional(),
   payout: bankAccount.extend({ amountVnd: z.int() }).optional(),
   report: z.object({ by: z.enum([...PARTIES, 'system']), reason: z.string(), order }).optional(),
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { accountRoutes } from './accounts';
 import { addressRoutes } from './addresses';
 import { contactRoutes } from './contact';
+import { deletionRoutes } from './deletion';
 import { directionRoutes } from './directions';
 import { dispatchRoutes } from './dispatch';
 import { orderRoutes } from './orders';
@@ -37,5 +38,6 @@ export const routes = {
   ...orderRoutes,
   ...dispatchRoutes,
   ...contactRoutes,
+  ...deletionRoutes,
   ...reviewRoutes,
 };

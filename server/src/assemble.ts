@@ -5,6 +5,7 @@ import { installAddresses, openAddressBook } from './features/addresses';
 import { installCalls } from './features/calls';
 import { installChat } from './features/chat';
 import { installDayPasses } from './features/day-passes';
+import { installDeletion, replayErasures } from './features/deletion';
 import { installDirections, openRoadMap } from './features/directions';
 import { installDispatch } from './features/dispatch';
 import { seedFees } from './features/fares';
@@ -52,6 +53,8 @@ export async function assemble(options: ServerOptions): Promise<Server & { mapDa
   installChat(server);
   installCalls(server);
   installReports(server);
+  installDeletion(server);
+  await replayErasures(server);
   return Object.assign(server, { mapData: addresses.description });
 }
 

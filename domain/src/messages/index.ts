@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { formatNumber } from '../money';
 import type { Language } from '../vocabulary';
 import { ACCOUNT_REFUSALS } from './accounts';
+import { DELETION_REFUSALS } from './deletion';
 import { FIELD_MESSAGES } from './fields';
 import { GENERAL_REFUSALS } from './general';
 import { ORDER_REFUSALS } from './orders';
@@ -12,6 +13,7 @@ import { WALLET_REFUSALS } from './wallet';
 export const REFUSALS = {
   ...GENERAL_REFUSALS,
   ...ACCOUNT_REFUSALS,
+  ...DELETION_REFUSALS,
   ...WALLET_REFUSALS,
   ...ORDER_REFUSALS,
 };

@@ -18,6 +18,8 @@ export interface ServerOptions {
   bank: BankAccount & { bin: string };
   /** The numbers that mask calls, and the bearer token of the switch that answers them. */
   calls?: { pool: string[]; switchSecret: string };
+  /** Holds the journal of erasures, which must outlive any restore. Without it there is none. */
+  dataDir?: string;
   mapDataDir?: string;
   /** The web build, served at `/`. */
   webDir?: string;

@@ -12,6 +12,7 @@ export const RATE_LIMITS = {
   positionsPerUser: { max: 1200, windowMs: MINUTE_MS },
   messagesPerUser: { max: 120, windowMs: MINUTE_MS },
   photosPerUser: { max: 300, windowMs: HOUR_MS },
+  downloadsPerUser: { max: 20, windowMs: HOUR_MS },
   codesPerAddress: { max: 300, windowMs: HOUR_MS },
   signedOutPerAddress: { max: 1200, windowMs: MINUTE_MS },
 };

@@ -107,6 +107,7 @@ eraseRows(sessions, {
   holds: 'Hashes of access tokens',
   lasts: 'Until sign-out, or 90 days after the last use',
   ties: { owner: ({ id }) => eq(sessions.userId, id) },
+  download: { skipColumns: ['tokenHash'] },
 });
 
 /** A code is deleted when it is used, so every row is an unused one. */
@@ -126,4 +127,5 @@ eraseRows(signInCodes, {
   holds: 'Hashes of unused sign-in codes, with their phone numbers',
   lasts: 'One hour',
   ties: { owner: ({ phone }) => eq(signInCodes.phone, phone) },
+  download: { skipColumns: ['codeHash'] },
 });

@@ -1,9 +1,9 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { eraseRows } from '../../shared/database/classification';
+import { eraseRows, orderIdsAbout } from '../../shared/database/classification';
 import { moment, sequence } from '../../shared/database/columns';
 import { ownerId } from '../accounts';
-import { orderIdsOf, orderRef } from '../orders';
+import { orderRef } from '../orders';
 
 export const chatMessages = pgTable(
   'chat_messages',
@@ -22,9 +22,11 @@ eraseRows(chatMessages, {
   holds: 'Chat messages',
   lasts: '30 days after the order ends, or until its report is decided',
   ties: {
-    party: (person) => sql`${chatMessages.orderId} in (${orderIdsOf(person)})`,
+    author: ({ id }) => eq(chatMessages.senderId, id),
+    party: (person) => sql`${chatMessages.orderId} in (${orderIdsAbout(person)})`,
     // A courier who gave an order back is no longer its party, but was in its chat.
-    sender: ({ id }) =>
+    participant: ({ id }) =>
       sql`${chatMessages.orderId} in (select order_id from chat_messages where sender_id = ${id})`,
   },
+  download: { skipTies: ['party', 'participant'] },
 });

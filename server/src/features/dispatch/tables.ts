@@ -56,9 +56,11 @@ eraseColumns(dispatches, {
     lng: 'keep',
     driverId: 'keep',
     offerExpiresAt: 'keep',
-    asked: 'keep',
+    asked: ['asked'],
     promptAt: 'keep',
   },
+  rewrites: ({ id }) => ({ asked: sql`array_remove(${dispatches.asked}, ${id})` }),
+  download: { skipTies: ['asked'] },
 });
 
 /** Unlogged, so positions reach neither the write-ahead log nor a replica. */
@@ -82,4 +84,5 @@ eraseRows(positions, {
   holds: "Each working driver's latest position",
   lasts: 'Until the driver is offline with no job',
   ties: { driver: ({ id }) => eq(positions.driverId, id) },
+  download: { skipColumns: ['sessionId'] },
 });

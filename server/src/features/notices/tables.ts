@@ -1,7 +1,7 @@
 import type { NoticeKind } from '@multiservice/domain';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { eraseRows } from '../../shared/database/classification';
+import { eraseRows, orderIdsAbout } from '../../shared/database/classification';
 import { dong, moment } from '../../shared/database/columns';
 import { ownerId } from '../accounts';
 
@@ -23,5 +23,11 @@ export const notices = pgTable(
 eraseRows(notices, {
   holds: 'Notices that the app has not yet acknowledged',
   lasts: 'Until acknowledged, or 30 days',
-  ties: { owner: ({ id }) => eq(notices.userId, id) },
+  ties: {
+    owner: ({ id }) => eq(notices.userId, id),
+    // An admin's words on an order may be about any side of it.
+    mentioned: (person) =>
+      sql`${notices.reason} is not null and ${notices.orderId} in (${orderIdsAbout(person)})`,
+  },
+  download: { skipTies: ['mentioned'] },
 });

@@ -8,7 +8,7 @@ import {
   type Point,
   type VehicleClass,
 } from '@multiservice/domain';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -22,7 +22,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { eraseColumns, eraseRows, type Person } from '../../shared/database/classification';
+import { eraseColumns, eraseRows, isParcelFor } from '../../shared/database/classification';
 import { dong, listOf, moment, sequence } from '../../shared/database/columns';
 import { ownerId, users } from '../accounts';
 
@@ -85,6 +85,9 @@ export const orders = pgTable(
       index('orders_active_by_merchant')
         .on(table.merchantId)
         .where(sql`${active} and ${sold}`),
+      index('orders_by_recipient')
+        .on(table.recipientPhone)
+        .where(sql`${table.recipientPhone} is not null`),
       index('orders_unaccepted')
         .on(table.acceptBy)
         .where(sql`${table.acceptBy} is not null`),
@@ -106,7 +109,7 @@ export const orders = pgTable(
 );
 export type OrderRow = typeof orders.$inferSelect;
 
-const ANY_SIDE = ['customer', 'provider', 'merchant'] as const;
+const ANY_SIDE = ['customer', 'provider', 'merchant', 'recipient'] as const;
 
 eraseColumns(orders, {
   holds: 'Rides, deliveries and shop orders',
@@ -115,8 +118,7 @@ eraseColumns(orders, {
     customer: ({ id }) => eq(orders.customerId, id),
     provider: ({ id }) => eq(orders.providerId, id),
     merchant: ({ id }) => eq(orders.merchantId, id),
-    recipient: ({ phone }) =>
-      sql`${orders.recipientPhone} = ${phone} and ${orders.endedAt} is not null`,
+    recipient: (person) => isParcelFor(orders.id, person),
   },
   columns: {
     id: 'keep',
@@ -157,6 +159,9 @@ eraseColumns(orders, {
     updatedAt: 'keep',
     endedAt: 'keep',
   },
+  // The other sides' apps replace their copy only with a higher version.
+  rewrites: () => ({ version: sql`${orders.version} + 1` }),
+  download: { skipTies: ['recipient'], skipColumns: ['requestHash'] },
 });
 
 /** A column for the order that a row belongs to. */
@@ -165,10 +170,6 @@ export const orderRef = () =>
   uuid()
     .notNull()
     .references(() => orders.id, { onDelete: 'cascade' });
-
-/** A subquery for the orders that a person is a party to. */
-export const orderIdsOf = ({ id }: Person): SQL =>
-  sql`select id from orders where customer_id = ${id} or provider_id = ${id} or merchant_id = ${id}`;
 
 /** A copy of what was bought, so that a later change to the catalogue changes no receipt. */
 export const orderItems = pgTable(
@@ -189,6 +190,8 @@ eraseColumns(orderItems, {
   holds: 'The lines of shop orders',
   lasts: 'For good',
   ties: {
+    customer: ({ id }) =>
+      sql`${orderItems.orderId} in (select id from orders where customer_id = ${id})`,
     merchant: ({ id }) =>
       sql`${orderItems.orderId} in (select id from orders where merchant_id = ${id})`,
   },
@@ -201,6 +204,7 @@ eraseColumns(orderItems, {
     unitPriceVnd: 'keep',
     qty: 'keep',
   },
+  download: { alsoColumns: ['name'] },
 });
 
 export const abandonedOrders = pgTable(

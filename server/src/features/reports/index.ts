@@ -5,6 +5,8 @@ import { reviewWith } from '../review-queue';
 import { reportReviewer } from './deciding';
 import { reportOrder, reportStuckOrder, stuckOrders } from './reporting';
 
+export { reports } from './tables';
+
 export function installReports(server: Server): void {
   reviewWith('report', reportReviewer);
   server.http.handle(routes.reportOrder, async ({ user, params, body }) =>

@@ -1,8 +1,8 @@
 import type { Party } from '@multiservice/domain';
 import { sql } from 'drizzle-orm';
 import { pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { eraseColumns } from '../../shared/database/classification';
-import { orderIdsOf, orderRef } from '../orders';
+import { eraseColumns, orderIdsAbout } from '../../shared/database/classification';
+import { orderRef } from '../orders';
 
 /** Each shares its id with its item in the Review queue, which holds who reported and the outcome. */
 export const reports = pgTable(
@@ -19,6 +19,12 @@ export const reports = pgTable(
 eraseColumns(reports, {
   holds: 'Reports of problems with orders',
   lasts: 'For good',
-  ties: { party: (person) => sql`${reports.orderId} in (${orderIdsOf(person)})` },
-  columns: { id: 'keep', orderId: 'keep', side: 'keep', reason: ['party'] },
+  ties: {
+    author: ({ id }) => sql`${reports.id} in (select id from reviews where user_id = ${id})`,
+    party: (person) => sql`${reports.orderId} in (${orderIdsAbout(person)})`,
+  },
+  columns: { id: 'keep', orderId: 'keep', side: 'keep', reason: ['author', 'party'] },
+  // Through its item in the queue, the row would lead from the order back to its author.
+  deletes: ['author'],
+  download: { skipTies: ['party'] },
 });

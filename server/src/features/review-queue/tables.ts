@@ -1,7 +1,7 @@
 import type { ReviewKind } from '@multiservice/domain';
 import { eq, sql } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { eraseColumns } from '../../shared/database/classification';
+import { eraseColumns, orderIdsAbout } from '../../shared/database/classification';
 import { moment, sequence } from '../../shared/database/columns';
 import { ownerId, users } from '../accounts';
 
@@ -41,6 +41,8 @@ eraseColumns(reviews, {
   ties: {
     subject: ({ id }) => eq(reviews.userId, id),
     admin: ({ id }) => eq(reviews.decidedBy, id),
+    mentioned: (person) =>
+      sql`${reviews.id} in (select id from reports where order_id in (${orderIdsAbout(person)}))`,
   },
   columns: {
     id: 'keep',
@@ -51,6 +53,7 @@ eraseColumns(reviews, {
     outcome: 'keep',
     decidedBy: 'keep',
     decidedAt: 'keep',
-    reason: ['subject', 'admin'],
+    reason: ['subject', 'admin', 'mentioned'],
   },
+  download: { skipTies: ['admin', 'mentioned'] },
 });

@@ -5,7 +5,7 @@ import { listEntries, walletOf } from './ledger';
 import { requestTopUp, topUpReviewer, transferDetails } from './top-ups';
 import { withdraw, withdrawalReviewer } from './withdrawals';
 
-export { credit, debit, unlinkOrder, walletOf } from './ledger';
+export { credit, debit, settleEntry, unlinkOrder, walletOf } from './ledger';
 
 export function installWallet(server: Server): void {
   const { http } = server;
