@@ -84,6 +84,20 @@ CREATE TABLE "day_passes" (
 	CONSTRAINT "day_passes_one_a_day" UNIQUE("provider_id","date")
 );
 --> statement-breakpoint
+CREATE TABLE "awaited_parcels" (
+	"order_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deletion_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"receipt_hash" text NOT NULL,
+	"previous_status" text,
+	"previous_reason" text,
+	"paid_out_at" timestamp (3) with time zone,
+	CONSTRAINT "deletion_requests_receiptHash_unique" UNIQUE("receipt_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "dispatches" (
 	"order_id" uuid PRIMARY KEY NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "dispatches_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -256,6 +270,8 @@ ALTER TABLE "call_mappings" ADD CONSTRAINT "call_mappings_order_id_orders_id_fk"
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "day_passes" ADD CONSTRAINT "day_passes_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "awaited_parcels" ADD CONSTRAINT "awaited_parcels_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "positions" ADD CONSTRAINT "positions_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -282,6 +298,7 @@ CREATE INDEX "users_suspended" ON "users" USING btree ("seq") WHERE "users"."sta
 CREATE INDEX "call_mappings_order_id_index" ON "call_mappings" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "chat_messages_order_id_seq_index" ON "chat_messages" USING btree ("order_id","seq");--> statement-breakpoint
 CREATE INDEX "chat_messages_sender_id_index" ON "chat_messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "deletion_requests_user_id_index" ON "deletion_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "dispatches_waiting" ON "dispatches" USING btree ("seq") WHERE "dispatches"."driver_id" is null;--> statement-breakpoint
 CREATE INDEX "dispatches_offers" ON "dispatches" USING btree ("offer_expires_at") WHERE "dispatches"."offer_expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "dispatches_to_prompt" ON "dispatches" USING btree ("prompt_at") WHERE "dispatches"."prompt_at" is not null;--> statement-breakpoint
@@ -295,6 +312,7 @@ CREATE INDEX "orders_merchant_id_seq_index" ON "orders" USING btree ("merchant_i
 CREATE INDEX "orders_active_by_customer" ON "orders" USING btree ("customer_id") WHERE "orders"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "orders_active_by_provider" ON "orders" USING btree ("provider_id") WHERE "orders"."ended_at" is null and "orders"."provider_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_active_by_merchant" ON "orders" USING btree ("merchant_id") WHERE "orders"."ended_at" is null and "orders"."merchant_id" is not null;--> statement-breakpoint
+CREATE INDEX "orders_by_recipient" ON "orders" USING btree ("recipient_phone") WHERE "orders"."recipient_phone" is not null;--> statement-breakpoint
 CREATE INDEX "orders_unaccepted" ON "orders" USING btree ("accept_by") WHERE "orders"."accept_by" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_one_ride_per_customer" ON "orders" USING btree ("customer_id") WHERE "orders"."ended_at" is null and "orders"."type" in ('ride', 'private_driver') and not "orders"."customer_released";--> statement-breakpoint
 CREATE INDEX "photos_user_id_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
