@@ -6,6 +6,7 @@ export const PERSISTED_SLICES = [
   'session',
   'language',
   'orderAttempt',
+  'chatRead',
   //
 ];
 

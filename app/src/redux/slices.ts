@@ -2,6 +2,7 @@ import { api } from '../shared/api';
 import { connectionSlice, whereaboutsSlice } from '../shared/device';
 import { languageSlice } from '../shared/i18n';
 import { orderAttemptSlice } from '../shared/ordering';
+import { chatReadSlice } from '../shared/order-actions';
 import { sessionSlice } from '../shared/session';
 
 /** What belongs to the phone, and so outlives a sign-out. */
@@ -11,5 +12,6 @@ export const DEVICE_SLICES = [api, connectionSlice, languageSlice, whereaboutsSl
 export const USER_SLICES = [
   sessionSlice,
   orderAttemptSlice,
+  chatReadSlice,
   //
 ] as const;
