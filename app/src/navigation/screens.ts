@@ -4,6 +4,7 @@ import { Account, LanguageSync, SavedPlaces } from '../features/account';
 import { Home } from '../features/home';
 import { EditProfile, ProfileSetup, SignIn, Waiting } from '../features/onboarding';
 import { AbandonRetry } from '../shared/ordering';
+import { AdminUsers, ReviewQueue } from '../features/review-queue';
 import type { StackParams, TabName } from '../shared/routes';
 
 /** A tab that is not listed here is left out of the bar. */
@@ -14,6 +15,8 @@ export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
   // Merchants
   // Businesses
   // Admins
+  ReviewQueue,
+  AdminUsers,
   // Money and history
   // Everyone
   Waiting,

@@ -27,6 +27,7 @@ jest.mock('expo-notifications', () => require('./phone').notifications);
 jest.mock('socket.io-client', () => ({ io: () => require('./socket').socket }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
 jest.mock('expo-image', () => ({
   Image: Object.assign((props: object) => require('react').createElement('ExpoImage', props), {

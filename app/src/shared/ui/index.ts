@@ -1,5 +1,6 @@
 export * from './Button';
 export * from './Choice';
+export * from './CopyFact';
 export * from './Dialog';
 export * from './display';
 export * from './Icon';

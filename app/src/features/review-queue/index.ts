@@ -1,0 +1,2 @@
+export { AdminUsers } from './AdminUsers';
+export { ReviewQueue } from './ReviewQueue';
