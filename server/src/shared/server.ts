@@ -131,7 +131,7 @@ export class Server implements Reader {
 
   private async drain(): Promise<void> {
     this.realtime.refuseSockets();
-    await Promise.all([this.http.fastify.close(), this.sweeps.stop()]);
+    await Promise.all([this.http.close(), this.sweeps.stop()]);
     await Promise.all(this.closers.map((closer) => closer()));
     await this.realtime.close();
     await this.database.close();

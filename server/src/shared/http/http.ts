@@ -24,6 +24,7 @@ declare module 'fastify' {
 }
 
 const REQUEST_TIMEOUT_MS = 60_000;
+const DRAIN_CHECK_MS = 50;
 const DONE = { ok: true };
 
 export interface Call<R extends Route> {
@@ -122,6 +123,13 @@ export class Http {
     const subject = this.installation.keyedHash(network);
     this.gate.limiter.take(rule, subject);
     return () => this.gate.limiter.giveBack(rule, subject);
+  }
+
+  /** Stops listening, and resolves once the requests under way are answered. */
+  async close(): Promise<void> {
+    // A connection that is busy now would otherwise be kept alive after its reply.
+    const timer = setInterval(() => this.fastify.server.closeIdleConnections(), DRAIN_CHECK_MS);
+    await this.fastify.close().finally(() => clearInterval(timer));
   }
 
   private async admit({ access, method }: Route, request: FastifyRequest): Promise<void> {
