@@ -7,13 +7,16 @@
 //   await world.drive(driver, id);
 //   await expect(world.bookRide(customer, { totalVnd: 1 })).rejects.toMatchObject({ code: 'price_changed' });
 // });
+import type { OrderState, PayMethod } from '@multiservice/domain';
 import { onTestFinished, test } from 'vitest';
+import { addAdmin } from '../features/accounts';
 import type { ServerOptions } from '../shared/options';
 import { openStandIn } from '../stand-in';
 import { newDatabase } from './postgres';
 import { connect } from './sockets';
-import { World, type Person } from './world';
+import { newPhone, World, type Person } from './world';
 
+export * from './checks';
 export * from './places';
 export * from './postgres';
 export * from './sockets';
@@ -56,4 +59,24 @@ export async function startWorld(options?: Partial<ServerOptions>) {
   const world = await openWorld(options);
   onTestFinished(world.close);
   return world;
+}
+
+/** An admin other than `world.admin()`. */
+export async function anotherAdmin(world: TestWorld) {
+  const phone = newPhone();
+  await addAdmin(world.server, `+84${phone.slice(1)}`, 'Second admin');
+  return world.signIn(phone);
+}
+
+/** A world with a 54,000 VND ride that its driver has taken as far as `until`. */
+export async function startRide(
+  until: OrderState,
+  { payMethod = 'wallet', ...options }: Partial<ServerOptions> & { payMethod?: PayMethod } = {},
+) {
+  const world = await startWorld(options);
+  const [customer, driver] = await Promise.all([world.customer(), world.onlineProvider('driver')]);
+  await world.topUp(customer, 100_000);
+  const { id: orderId } = await world.bookRide(customer, { payMethod });
+  if (until !== 'searching') await world.drive(driver, orderId, until);
+  return { world, customer, driver, orderId };
 }

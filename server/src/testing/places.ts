@@ -12,3 +12,11 @@ export const FIVE_KM_NORTH = {
   lat: 10.81926,
   lng: 106.698,
 };
+
+const METRES_PER_DEGREE = 111_194.927;
+
+export const northOfMarket = (metres: number) => ({
+  address: `${metres} m north of the market`,
+  lat: MARKET.lat + metres / METRES_PER_DEGREE,
+  lng: MARKET.lng,
+});

@@ -20,6 +20,12 @@ import { FIVE_KM_NORTH, MARKET } from './places';
 export const CODE = '123456';
 const ADMIN_PHONE = '0900000001';
 
+export const BANK_ACCOUNT = {
+  bankName: 'Test Bank',
+  accountNumber: '0123456789',
+  accountName: 'TEST ACCOUNT',
+};
+
 export const aPicture = () =>
   sharp({ create: { width: 320, height: 200, channels: 3, background: '#7c9cbf' } })
     .jpeg()
@@ -192,6 +198,19 @@ export class World {
       order = await driver.call(routes.stepOrder, { orderId, state: nextStep(order)!.to });
     return order;
   }
+
+  /** Where this person's order stands now. */
+  stateOf = async (person: Person, orderId: string) =>
+    (await person.call(routes.order, { orderId })).state;
+
+  /** The id of the order that this driver is being offered. */
+  offerTo = async (driver: Person) => (await driver.call(routes.currentOffer)).offer?.orderId;
+
+  /** The same person, calling this world's server. */
+  host = (person: Person): Person => ({
+    ...person,
+    call: (route, args) => this.call(route, args, person.token),
+  });
 
   balanceOf = async (person: Person) => (await person.call(routes.wallet)).balanceVnd;
 }
