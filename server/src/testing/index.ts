@@ -43,12 +43,13 @@ export async function openWorld(options: Partial<ServerOptions> = {}) {
     database,
   });
   const url = await server.listen(0);
+  let closing: Promise<void> | undefined;
   return Object.assign(new World(url), {
     server,
     /** Pass it as `{ database }` to start a second server on the same data. */
     database,
     connect: ({ token }: Pick<Person, 'token'>) => connect(url, token),
-    close: () => server.close(),
+    close: () => (closing ??= server.close()),
   });
 }
 
