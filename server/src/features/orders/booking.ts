@@ -144,12 +144,12 @@ async function makeRoom(
   active: NonNullable<Standing['active']>,
 ): Promise<void> {
   const live = active.filter((order) => !order.overdue);
-  const ride = active.find((order) => isRide(order.type));
-  if (isRide(type) && ride && !ride.overdue)
-    throw new Refusal('ride_in_progress', { orderId: ride.id });
+  const ride = live.find((order) => isRide(order.type));
+  if (isRide(type) && ride) throw new Refusal('ride_in_progress', { orderId: ride.id });
   if (live.length >= MAX_ACTIVE_ORDERS)
     throw new Refusal('too_many_orders', { max: MAX_ACTIVE_ORDERS });
-  if (ride?.overdue) await expireOrder(tx, ride.id);
+  // Their refunds may be what pays for this order, however late the sweep is.
+  for (const { id, overdue } of active) if (overdue) await expireOrder(tx, id);
 }
 
 /** Undoes a booking whose reply never came. Gives the order back if someone has accepted it. */
