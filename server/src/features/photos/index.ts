@@ -55,8 +55,10 @@ export function installPhotos(server: Server): void {
   });
 
   http.handle(routes.photo, async ({ user, params, reply }) => {
-    const mayView =
-      user.role === 'admin' ? undefined : or(eq(photos.userId, user.id), eq(photos.use, 'catalog'));
+    const isReviewer = user.role === 'admin' && user.status === 'active';
+    const mayView = isReviewer
+      ? undefined
+      : or(eq(photos.userId, user.id), eq(photos.use, 'catalog'));
     const [found] = await db
       .select()
       .from(photos)
