@@ -34,15 +34,22 @@ export class Relay<Message> {
 
   listen(onMessage: (message: Message) => void, onGap: () => void): Promise<void> {
     let text = '';
-    return this.channel.listen((part) => {
-      const [origin, partsLeft, content = ''] = part.split(' ');
-      if (origin === this.origin) return;
-      text += content;
-      if (partsLeft !== '0') return;
-      const batch = Buffer.from(text, 'base64').toString();
-      text = '';
-      (JSON.parse(batch) as Message[]).forEach(onMessage);
-    }, onGap);
+    return this.channel.listen(
+      (part) => {
+        const [origin, partsLeft, content = ''] = part.split(' ');
+        if (origin === this.origin) return;
+        text += content;
+        if (partsLeft !== '0') return;
+        const batch = Buffer.from(text, 'base64').toString();
+        text = '';
+        (JSON.parse(batch) as Message[]).forEach(onMessage);
+      },
+      () => {
+        // The rest of a batch that the outage cut short will never come.
+        text = '';
+        onGap();
+      },
+    );
   }
 
   drain(): Promise<void> {
