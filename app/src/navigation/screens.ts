@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import { Account, LanguageSync, SavedPlaces } from '../features/account';
 import { Home } from '../features/home';
 import { EditProfile, ProfileSetup, SignIn, Waiting } from '../features/onboarding';
+import { Tracking } from '../features/tracking';
+import { TripBooking } from '../features/trip-booking';
 import { AbandonRetry } from '../shared/ordering';
 import { AdminUsers, ReviewQueue } from '../features/review-queue';
 import type { StackParams, TabName } from '../shared/routes';
@@ -26,6 +28,8 @@ export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
 /** The screens that cover the tab bar, for a user with a profile. */
 export const STACK_SCREENS: Partial<Record<keyof StackParams, ComponentType>> = {
   // Trips
+  TripBooking,
+  Tracking,
   // Jobs
   // Shops
   // Bookings

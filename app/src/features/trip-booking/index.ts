@@ -1,0 +1,1 @@
+export { TripBooking } from './TripBooking';
