@@ -1,12 +1,15 @@
 import { ROLES, type Role } from '@multiservice/domain';
 import type { ComponentType } from 'react';
 import { Account, LanguageSync, SavedPlaces } from '../features/account';
+import { Chat, OutboxSender } from '../features/chat';
 import { Home } from '../features/home';
 import { EditProfile, ProfileSetup, SignIn, Waiting } from '../features/onboarding';
 import { Tracking } from '../features/tracking';
 import { TripBooking } from '../features/trip-booking';
 import { AbandonRetry } from '../shared/ordering';
+import { Receipt } from '../features/receipt';
 import { AdminUsers, ReviewQueue } from '../features/review-queue';
+import { TopUp, Wallet, Withdraw } from '../features/wallet';
 import type { StackParams, TabName } from '../shared/routes';
 
 /** A tab that is not listed here is left out of the bar. */
@@ -20,6 +23,7 @@ export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
   ReviewQueue,
   AdminUsers,
   // Money and history
+  Wallet,
   // Everyone
   Waiting,
   Account,
@@ -34,6 +38,10 @@ export const STACK_SCREENS: Partial<Record<keyof StackParams, ComponentType>> = 
   // Shops
   // Bookings
   // Money and history
+  TopUp,
+  Withdraw,
+  Receipt,
+  Chat,
   // Account
   EditProfile,
   SavedPlaces,
@@ -49,4 +57,5 @@ export const ALWAYS_ON: { roles: readonly Role[]; Component: ComponentType }[] =
   // Providers
   // Everyone
   { roles: ROLES, Component: LanguageSync },
+  { roles: ROLES, Component: OutboxSender },
 ];

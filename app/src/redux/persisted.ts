@@ -7,6 +7,7 @@ export const PERSISTED_SLICES = [
   'language',
   'orderAttempt',
   'chatRead',
+  'chatOutbox',
   //
 ];
 
@@ -16,6 +17,8 @@ export const PERSISTED_QUERIES: Record<string, number> = {
   order: 40,
   orderHistory: 6,
   wallet: 1,
+  walletEntries: 1,
+  chatMessages: 5,
   savedPlaces: 1,
   recentDestinations: 1,
 };

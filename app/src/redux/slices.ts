@@ -1,3 +1,4 @@
+import { chatOutboxSlice } from '../features/chat';
 import { api } from '../shared/api';
 import { connectionSlice, whereaboutsSlice } from '../shared/device';
 import { languageSlice } from '../shared/i18n';
@@ -13,5 +14,6 @@ export const USER_SLICES = [
   sessionSlice,
   orderAttemptSlice,
   chatReadSlice,
+  chatOutboxSlice,
   //
 ] as const;

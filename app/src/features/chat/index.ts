@@ -1,0 +1,3 @@
+export { Chat } from './Chat';
+export { chatOutboxSlice } from './outbox';
+export { OutboxSender } from './OutboxSender';

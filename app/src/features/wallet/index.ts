@@ -1,0 +1,3 @@
+export { TopUp } from './TopUp';
+export { Wallet } from './Wallet';
+export { Withdraw } from './Withdraw';
