@@ -1,9 +1,11 @@
 import { Command } from 'commander';
+import { demoCommand } from './demo';
 import { mapCommand } from './map';
 import { standInCommand } from './stand-in';
 
 const program = new Command('multiservice')
   .description('Rides, delivery, food and local bookings, with a day pass in place of commission')
+  .addCommand(demoCommand)
   .addCommand(mapCommand)
   .addCommand(standInCommand);
 

@@ -17,6 +17,8 @@ import { Offers } from './offers';
 import { freeFromJob, goOffline, goOnline } from './presence';
 import { Tracking } from './tracking';
 
+export { positions } from './tables';
+
 /** Whether an order is looking for a driver, or is a driver's job. */
 const isDispatched = (order: FullOrder): boolean =>
   !order.endedAt &&
