@@ -2,6 +2,7 @@ import { ROLES, type Role } from '@multiservice/domain';
 import type { ComponentType } from 'react';
 import { Account, LanguageSync, SavedPlaces } from '../features/account';
 import { Chat, OutboxSender } from '../features/chat';
+import { DriverWatch, ProviderHome, ProviderJob } from '../features/driving';
 import { Home } from '../features/home';
 import { EditProfile, ProfileSetup, SignIn, Waiting } from '../features/onboarding';
 import { Tracking } from '../features/tracking';
@@ -17,6 +18,7 @@ export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
   // Customers
   Home,
   // Drivers
+  ProviderHome,
   // Merchants
   // Businesses
   // Admins
@@ -35,6 +37,7 @@ export const STACK_SCREENS: Partial<Record<keyof StackParams, ComponentType>> = 
   TripBooking,
   Tracking,
   // Jobs
+  ProviderJob,
   // Shops
   // Bookings
   // Money and history
@@ -55,6 +58,7 @@ export const ALWAYS_ON: { roles: readonly Role[]; Component: ComponentType }[] =
   // Customers
   { roles: ['customer'], Component: AbandonRetry },
   // Providers
+  { roles: ['driver'], Component: DriverWatch },
   // Everyone
   { roles: ROLES, Component: LanguageSync },
   { roles: ROLES, Component: OutboxSender },

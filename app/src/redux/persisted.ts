@@ -5,6 +5,7 @@ export const PERSISTED_VERSION = 1;
 export const PERSISTED_SLICES = [
   'session',
   'language',
+  'sharing',
   'orderAttempt',
   'chatRead',
   'chatOutbox',

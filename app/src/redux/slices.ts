@@ -1,4 +1,5 @@
 import { chatOutboxSlice } from '../features/chat';
+import { offerSlice, sharingSlice, signalSlice } from '../features/driving';
 import { api } from '../shared/api';
 import { connectionSlice, whereaboutsSlice } from '../shared/device';
 import { languageSlice } from '../shared/i18n';
@@ -12,6 +13,9 @@ export const DEVICE_SLICES = [api, connectionSlice, languageSlice, whereaboutsSl
 /** What belongs to the user, and is wiped when the user changes. */
 export const USER_SLICES = [
   sessionSlice,
+  offerSlice,
+  sharingSlice,
+  signalSlice,
   orderAttemptSlice,
   chatReadSlice,
   chatOutboxSlice,

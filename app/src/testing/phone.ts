@@ -7,18 +7,26 @@ type Permission = 'granted' | 'denied' | 'undetermined';
 
 const networkListeners = new Set<(state: object) => void>();
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
+const positionListeners = new Set<(fix: object) => void>();
+let locationTask: (body: object) => Promise<void>;
 const fresh = () => ({
   keychain: new Map<string, string>(),
   connected: true,
   position: { lat: 10.7725, lng: 106.698 },
   locationPermission: 'granted' as Permission,
   notificationPermission: 'granted' as Permission,
+  tracksInBackground: false,
 });
 
 function listen<Listener>(listeners: Set<Listener>, listener: Listener) {
   listeners.add(listener);
   return () => void listeners.delete(listener);
 }
+
+const currentFix = () => ({
+  coords: { latitude: phone.position.lat, longitude: phone.position.lng },
+  timestamp: Date.now(),
+});
 
 export const phone = {
   ...fresh(),
@@ -37,6 +45,14 @@ export const phone = {
     act(async () => {
       AppState.currentState = state;
       appStateListeners.forEach((listener) => listener(state));
+    }),
+  /** A fix from the receiver: for a watch while the app is in front, and for the background task. */
+  moveTo: (position: { lat: number; lng: number }) =>
+    act(async () => {
+      phone.position = position;
+      if (AppState.currentState === 'active')
+        positionListeners.forEach((listener) => listener(currentFix()));
+      if (phone.tracksInBackground) await locationTask({ data: { locations: [currentFix()] } });
     }),
 };
 
@@ -63,10 +79,18 @@ export const location = {
   Accuracy: { Balanced: 3, High: 4 },
   getForegroundPermissionsAsync: permission('locationPermission'),
   requestForegroundPermissionsAsync: permission('locationPermission'),
-  getCurrentPositionAsync: jest.fn(async () => ({
-    coords: { latitude: phone.position.lat, longitude: phone.position.lng },
-    timestamp: Date.now(),
+  getCurrentPositionAsync: jest.fn(async () => currentFix()),
+  watchPositionAsync: jest.fn(async (_: object, listener: (fix: object) => void) => ({
+    remove: listen(positionListeners, listener),
   })),
+  ActivityType: { AutomotiveNavigation: 2 },
+  startLocationUpdatesAsync: jest.fn(async () => void (phone.tracksInBackground = true)),
+  stopLocationUpdatesAsync: jest.fn(async () => void (phone.tracksInBackground = false)),
+  hasStartedLocationUpdatesAsync: jest.fn(async () => phone.tracksInBackground),
+};
+
+export const taskManager = {
+  defineTask: (_: string, task: typeof locationTask) => void (locationTask = task),
 };
 
 export const notifications = {

@@ -23,6 +23,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () => require('./phone').netInfo);
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
 jest.mock('expo-location', () => require('./phone').location);
+jest.mock('expo-task-manager', () => require('./phone').taskManager);
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-notifications', () => require('./phone').notifications);
 jest.mock('socket.io-client', () => ({ io: () => require('./socket').socket }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));

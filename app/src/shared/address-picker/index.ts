@@ -1,5 +1,5 @@
 export { AddressField, AddressButton } from './AddressField';
 export { AddressPicker } from './AddressPicker';
 export { LocationNote } from './LocationNote';
-export { nameOf, useAddressAt } from './places';
+export { nameOf, restOf, useAddressAt } from './places';
 export { KnownPlaces, PlaceResults, useAddressSearch } from './suggestions';

@@ -22,7 +22,7 @@ export const whereaboutsSlice = createSlice({
   reducers: { located: (_, { payload }: PayloadAction<Whereabouts>) => payload },
 });
 
-function currentFix(): Promise<Location.LocationObject> {
+export function currentFix(): Promise<Location.LocationObject> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(reject, FIX_TIMEOUT_MS);
     void Location.getCurrentPositionAsync(FIX_OPTIONS)
