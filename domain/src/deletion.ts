@@ -8,6 +8,8 @@ export const DELETION_DUE_DAYS = 20;
 /** How long an order's chat and a parcel's recipient outlast the order. */
 export const CONTACT_KEPT_DAYS = 30;
 export const RECEIPT_CODE_LENGTH = 16;
+/** The path of the public page, where anyone can ask without the app. */
+export const DELETION_PAGE = '/delete-account';
 
 /** In groups of four, which are easier to copy by hand. */
 export const formatReceiptCode = (code: string): string => code.replace(/.{4}(?=.)/g, '$&-');
@@ -36,6 +38,9 @@ const obstacles = z.object({
   balanceVnd: z.int(),
 });
 export type DeletionObstacles = z.output<typeof obstacles>;
+
+export const openMattersIn = ({ openMatters }: DeletionObstacles): number =>
+  openMatters.topups + openMatters.payouts + openMatters.reports;
 
 const standing = obstacles.extend({
   /** Null unless a request is pending. */

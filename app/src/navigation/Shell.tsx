@@ -1,4 +1,3 @@
-import type { Role } from '@multiservice/domain';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -6,9 +5,10 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, useState, type ComponentType, type ReactElement } from 'react';
-import { NoticeBanner, type NoticeTarget } from '../shared/push';
+import { IS_PUBLIC_PAGE, useIsErased } from '../features/deletion';
+import { NoticeBanner } from '../shared/push';
 import { useServerSync } from '../shared/realtime';
-import type { StackParams } from '../shared/routes';
+import { openOrderOrBooking, type StackParams } from '../shared/routes';
 import { useSession, type Session } from '../shared/session';
 import { colors } from '../shared/theme';
 import { Toasts } from '../shared/ui';
@@ -23,13 +23,17 @@ const THEME = {
   colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
 };
 
-const ORDER_SCREEN: Partial<Record<Role, 'Tracking' | 'ProviderJob'>> = {
-  customer: 'Tracking',
-  driver: 'ProviderJob',
-};
+function entryFor(token: string | null, erased: boolean): keyof typeof ENTRY_SCREENS {
+  if (erased) return 'Goodbye';
+  if (IS_PUBLIC_PAGE) return 'DeletionPage';
+  return token ? 'ProfileSetup' : 'SignIn';
+}
 
-function screensFor({ token, user }: Session): [keyof StackParams, ComponentType][] {
-  const entry = token ? 'ProfileSetup' : 'SignIn';
+function screensFor(
+  { token, user }: Session,
+  erased: boolean,
+): [keyof StackParams, ComponentType][] {
+  const entry = entryFor(token, erased);
   const screens = user ? { Tabs, ...STACK_SCREENS } : { [entry]: ENTRY_SCREENS[entry] };
   return Object.entries(screens) as [keyof StackParams, ComponentType][];
 }
@@ -39,15 +43,9 @@ export function Shell(): ReactElement | null {
   const navigation = useNavigationContainerRef<StackParams>();
   const [coversTabs, setCoversTabs] = useState(false);
   const { user } = session;
+  const erased = useIsErased();
   useServerSync();
   if (!session.ready) return null;
-
-  const openTarget = ({ orderId, bookingId }: NoticeTarget): void => {
-    const orderScreen = user && ORDER_SCREEN[user.role];
-    if (bookingId) navigation.navigate('BookingDetail', { bookingId });
-    else if (orderId && orderScreen) navigation.navigate(orderScreen, { orderId }, { pop: true });
-    else if (orderId) navigation.navigate('Tabs', { screen: 'MerchantOrders' }, { pop: true });
-  };
 
   return (
     <OfflineFrame>
@@ -58,7 +56,7 @@ export function Shell(): ReactElement | null {
         onStateChange={(state) => setCoversTabs(Boolean(state?.index))}
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {screensFor(session).map(([name, component]) => (
+          {screensFor(session, erased).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}
         </Stack.Navigator>
@@ -68,7 +66,10 @@ export function Shell(): ReactElement | null {
               ({ roles, Component }, index) =>
                 roles.includes(user.role) && <Component key={index} />,
             )}
-            <NoticeBanner onOpen={openTarget} besideBack={coversTabs} />
+            <NoticeBanner
+              onOpen={(target) => openOrderOrBooking(navigation, user.role, target)}
+              besideBack={coversTabs}
+            />
           </Fragment>
         )}
       </NavigationContainer>

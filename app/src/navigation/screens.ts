@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { Account, LanguageSync, SavedPlaces } from '../features/account';
 import { Chat, OutboxSender } from '../features/chat';
 import { DriverWatch, ProviderHome, ProviderJob } from '../features/driving';
+import { Deletion, DeletionOpener, Goodbye } from '../features/deletion';
 import { Home } from '../features/home';
 import { EditProfile, ProfileSetup, SignIn, Waiting } from '../features/onboarding';
 import { Tracking } from '../features/tracking';
@@ -12,6 +13,7 @@ import { Receipt } from '../features/receipt';
 import { AdminUsers, ReviewQueue } from '../features/review-queue';
 import { TopUp, Wallet, Withdraw } from '../features/wallet';
 import type { StackParams, TabName } from '../shared/routes';
+import { DeletionPage } from './DeletionPage';
 
 /** A tab that is not listed here is left out of the bar. */
 export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
@@ -48,10 +50,11 @@ export const STACK_SCREENS: Partial<Record<keyof StackParams, ComponentType>> = 
   // Account
   EditProfile,
   SavedPlaces,
+  Deletion,
 };
 
 /** The screens before there is a profile. */
-export const ENTRY_SCREENS = { SignIn, ProfileSetup };
+export const ENTRY_SCREENS = { SignIn, ProfileSetup, DeletionPage, Goodbye };
 
 /** Mounted above the screens for as long as a user of one of these roles is signed in. */
 export const ALWAYS_ON: { roles: readonly Role[]; Component: ComponentType }[] = [
@@ -62,4 +65,5 @@ export const ALWAYS_ON: { roles: readonly Role[]; Component: ComponentType }[] =
   // Everyone
   { roles: ROLES, Component: LanguageSync },
   { roles: ROLES, Component: OutboxSender },
+  { roles: ROLES, Component: DeletionOpener },
 ];

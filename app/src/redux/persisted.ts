@@ -6,6 +6,7 @@ export const PERSISTED_SLICES = [
   'session',
   'language',
   'sharing',
+  'deletionReceipt',
   'orderAttempt',
   'chatRead',
   'chatOutbox',
@@ -20,6 +21,7 @@ export const PERSISTED_QUERIES: Record<string, number> = {
   wallet: 1,
   walletEntries: 1,
   chatMessages: 5,
+  deletionStanding: 1,
   savedPlaces: 1,
   recentDestinations: 1,
 };

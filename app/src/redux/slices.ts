@@ -1,5 +1,6 @@
 import { chatOutboxSlice } from '../features/chat';
 import { offerSlice, sharingSlice, signalSlice } from '../features/driving';
+import { receiptSlice } from '../features/deletion';
 import { api } from '../shared/api';
 import { connectionSlice, whereaboutsSlice } from '../shared/device';
 import { languageSlice } from '../shared/i18n';
@@ -8,7 +9,13 @@ import { chatReadSlice } from '../shared/order-actions';
 import { sessionSlice } from '../shared/session';
 
 /** What belongs to the phone, and so outlives a sign-out. */
-export const DEVICE_SLICES = [api, connectionSlice, languageSlice, whereaboutsSlice] as const;
+export const DEVICE_SLICES = [
+  api,
+  connectionSlice,
+  languageSlice,
+  receiptSlice,
+  whereaboutsSlice,
+] as const;
 
 /** What belongs to the user, and is wiped when the user changes. */
 export const USER_SLICES = [

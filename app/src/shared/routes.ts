@@ -1,4 +1,11 @@
-import type { BookedType, Point, ShopType, TripType, VehicleClass } from '@multiservice/domain';
+import type {
+  BookedType,
+  Point,
+  Role,
+  ShopType,
+  TripType,
+  VehicleClass,
+} from '@multiservice/domain';
 import {
   useNavigation,
   useRoute,
@@ -26,6 +33,8 @@ export type TabParams = Record<TabName, undefined>;
 export type StackParams = {
   SignIn: undefined;
   ProfileSetup: undefined;
+  DeletionPage: undefined;
+  Goodbye: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   EditProfile: undefined;
   SavedPlaces: undefined;
@@ -54,6 +63,23 @@ export type Stack = NativeStackNavigationProp<StackParams>;
 
 /** Opens any screen. A tab is `stack.popTo('Tabs', { screen: 'Wallet' })`. */
 export const useStack = (): Stack => useNavigation<Stack>();
+
+const ORDER_SCREEN: Partial<Record<Role, 'Tracking' | 'ProviderJob'>> = {
+  customer: 'Tracking',
+  driver: 'ProviderJob',
+};
+
+/** Opens the screen on which a role deals with an order or a booking. */
+export function openOrderOrBooking(
+  stack: Pick<Stack, 'navigate'>,
+  role: Role,
+  { orderId, bookingId }: { orderId?: string | null; bookingId?: string | null },
+): void {
+  const orderScreen = ORDER_SCREEN[role];
+  if (bookingId) stack.navigate('BookingDetail', { bookingId });
+  else if (orderId && orderScreen) stack.navigate(orderScreen, { orderId }, { pop: true });
+  else if (orderId) stack.navigate('Tabs', { screen: 'MerchantOrders' }, { pop: true });
+}
 
 export const useParams = <Name extends keyof StackParams>(): StackParams[Name] =>
   useRoute<RouteProp<StackParams, Name>>().params as StackParams[Name];

@@ -1,4 +1,4 @@
 export { EditProfile } from './EditProfile';
 export { ProfileSetup } from './ProfileSetup';
-export { SignIn } from './SignIn';
+export { SignIn, SignInCard } from './SignIn';
 export { Waiting } from './Waiting';

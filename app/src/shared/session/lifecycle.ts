@@ -1,4 +1,5 @@
 import type { User } from '@multiservice/domain';
+import { forgetSavedFiles } from '../device/files';
 import { forgetPictures } from '../device/pictures';
 import { clearNotifications } from '../device/notifications';
 import type { Thunk } from '../store';
@@ -32,5 +33,10 @@ export const signIn =
 
 /** What a user leaves outside the store. One part failing must not spare the others. */
 export async function wipeDevice(): Promise<void> {
-  await Promise.allSettled([tokenStore.clear(), forgetPictures(), clearNotifications()]);
+  await Promise.allSettled([
+    tokenStore.clear(),
+    forgetPictures(),
+    forgetSavedFiles(),
+    clearNotifications(),
+  ]);
 }

@@ -1,4 +1,4 @@
-import type { ReviewDetails } from '@multiservice/domain';
+import { openMattersIn, type ReviewDetails } from '@multiservice/domain';
 import { eq } from 'drizzle-orm';
 import { Refusal } from '../../shared/refusal';
 import type { Reader } from '../../shared/server';
@@ -32,10 +32,10 @@ export const deletionReviewer: Reviewer = {
   },
   // The admin who approves is active, locked and somebody else, so this is never the last one.
   async approve(tx, item, user) {
-    const { blockers, openMatters } = await obstaclesOf(tx, user.id);
-    refuseIfBlocked(blockers);
-    const count = openMatters.topups + openMatters.payouts + openMatters.reports;
-    if (count) throw new Refusal('deletion_waits', { count, ...openMatters });
+    const obstacles = await obstaclesOf(tx, user.id);
+    refuseIfBlocked(obstacles.blockers);
+    const count = openMattersIn(obstacles);
+    if (count) throw new Refusal('deletion_waits', { count, ...obstacles.openMatters });
     await eraseUser(tx, user);
     tx.afterCommit(() => journalErasure(tx.server, item.id));
   },

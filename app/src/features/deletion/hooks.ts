@@ -1,0 +1,40 @@
+import type { DeletionReceipt } from '@multiservice/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import { refusalOf } from '../../shared/api';
+import { useSession } from '../../shared/session';
+import { useAppDispatch } from '../../shared/store';
+import { useDeletionReceiptQuery, useRequestDeletionMutation } from './api';
+import { receiptSlice } from './receipt-slice';
+
+const { receiptReceived, receiptForgotten } = receiptSlice.actions;
+
+/** Asks for deletion, or while pending for a new receipt code, and keeps the code on this phone. */
+export function useAskForDeletion(): () => Promise<void> {
+  const dispatch = useAppDispatch();
+  const [requestDeletion] = useRequestDeletionMutation();
+  return async () => void dispatch(receiptReceived((await requestDeletion().unwrap()).receiptCode));
+}
+
+interface HeldReceipt {
+  code: string | null;
+  receipt?: DeletionReceipt;
+}
+
+/** This phone's receipt code. It is forgotten once replaced on another device, or of no more use. */
+export function useHeldReceipt(): HeldReceipt {
+  const dispatch = useAppDispatch();
+  const code = useSelector(receiptSlice.selectors.receiptCode);
+  const { signedIn } = useSession();
+  const query = useDeletionReceiptQuery(code ? { receiptCode: code } : skipToken);
+  const receipt = code ? query.currentData : undefined;
+  const isUseful = receipt?.status === 'erased' || (receipt?.status === 'pending' && signedIn);
+  const isSpent =
+    !query.isFetching &&
+    (refusalOf(query.error)?.code === 'receipt_unknown' || (receipt !== undefined && !isUseful));
+  useEffect(() => {
+    if (isSpent) dispatch(receiptForgotten());
+  }, [isSpent, dispatch]);
+  return { code, receipt };
+}
