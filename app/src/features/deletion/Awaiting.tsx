@@ -1,5 +1,5 @@
 import { openMattersIn, type DeletionStanding } from '@multiservice/domain';
-import { useTransition, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useFormat } from '../../shared/i18n';
 import { useUser } from '../../shared/session';
 import { useAppDispatch } from '../../shared/store';
@@ -15,9 +15,8 @@ import { Terms } from './Terms';
 function Receipt(): ReactElement {
   const t = useStrings();
   const showError = useShowError();
-  const ask = useAskForDeletion();
+  const { ask, busy } = useAskForDeletion();
   const { code } = useHeldReceipt();
-  const [busy, start] = useTransition();
   if (code) return <ReceiptCode code={code} />;
   return (
     <Card>
@@ -29,7 +28,7 @@ function Receipt(): ReactElement {
         variant="soft"
         label={t('newCode')}
         busy={busy}
-        onPress={() => start(() => ask().catch(showError))}
+        onPress={() => ask().catch(showError)}
       />
     </Card>
   );

@@ -14,7 +14,7 @@ interface Props {
 export function ConfirmDeletion({ standing, onClose }: Props): ReactElement {
   const t = useStrings();
   const format = useFormat();
-  const ask = useAskForDeletion();
+  const { ask } = useAskForDeletion();
   const [understood, setUnderstood] = useState(false);
   const [tried, setTried] = useState(false);
   const confirm = (): unknown => {

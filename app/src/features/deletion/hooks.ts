@@ -11,10 +11,14 @@ import { receiptSlice } from './receipt-slice';
 const { receiptReceived, receiptForgotten } = receiptSlice.actions;
 
 /** Asks for deletion, or while pending for a new receipt code, and keeps the code on this phone. */
-export function useAskForDeletion(): () => Promise<void> {
+export function useAskForDeletion(): { ask: () => Promise<void>; busy: boolean } {
   const dispatch = useAppDispatch();
-  const [requestDeletion] = useRequestDeletionMutation();
-  return async () => void dispatch(receiptReceived((await requestDeletion().unwrap()).receiptCode));
+  const [requestDeletion, { isLoading }] = useRequestDeletionMutation();
+  const ask = async (): Promise<void> => {
+    const { receiptCode } = await requestDeletion().unwrap();
+    dispatch(receiptReceived(receiptCode));
+  };
+  return { ask, busy: isLoading };
 }
 
 interface HeldReceipt {

@@ -57,12 +57,6 @@ export const useStrings = defineStrings({
     upholdRecords: 'Every side is told. No money moves.',
     uphold: 'Uphold',
 
-    due: 'Due',
-    balance: 'Balance',
-    eraseTitle: 'Erase the account of {name}?',
-    eraseEffect: 'This cannot be undone.',
-    erase: 'Erase the account',
-
     users: 'Users',
     findByPhone: 'Find by phone number',
     suspendedAccounts: 'Suspended accounts',
@@ -138,12 +132,6 @@ export const useStrings = defineStrings({
     upholdRefunds: 'Khách được hoàn tối đa {amount}, trừ vào ví của bên đã nhận tiền.',
     upholdRecords: 'Các bên sẽ được thông báo. Không có khoản hoàn nào.',
     uphold: 'Chấp nhận',
-
-    due: 'Hạn xử lý',
-    balance: 'Số dư',
-    eraseTitle: 'Xóa tài khoản của {name}?',
-    eraseEffect: 'Không thể hoàn tác.',
-    erase: 'Xóa tài khoản',
 
     users: 'Người dùng',
     findByPhone: 'Tìm theo số điện thoại',

@@ -24,7 +24,8 @@ async function dropOpenMatters(tx: Tx, userId: string): Promise<void> {
   const { db } = tx;
   const isOpen = isNull(reviews.outcome);
   const isTopUp = and(eq(reviews.userId, userId), eq(reviews.kind, 'topup'), isOpen);
-  for (const { id } of await db.select().from(reviews).where(isTopUp))
+  const rejection = { outcome: 'rejected' as const, decidedAt: tx.now };
+  for (const { id } of await db.update(reviews).set(rejection).where(isTopUp).returning())
     await settleEntry(tx, id, 'rejected');
   const isReported = and(isOrderOf(userId), eq(orders.report, 'open'));
   const reportIds = db
