@@ -4,6 +4,6 @@ import { SignInCard } from '../features/onboarding';
 
 export const DeletionPage = (): ReactElement => (
   <PublicPage>
-    <SignInCard />
+    <SignInCard knownOnly />
   </PublicPage>
 );

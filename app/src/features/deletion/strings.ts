@@ -11,8 +11,8 @@ export const useStrings = defineStrings({
       one: '1 unfinished order or booking is in the way',
       other: '{count} unfinished orders or bookings are in the way',
     },
-    order: 'Order of {date}',
-    booking: 'Booking made at {date}',
+    order: 'Ordered at {date}',
+    booking: 'Booked at {date}',
     balance: 'In your wallet',
     balanceHint:
       'Withdraw it now or while you wait. Whatever is left is paid out only against your receipt code',

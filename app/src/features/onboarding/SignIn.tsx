@@ -10,7 +10,14 @@ import { DemoAccounts } from './DemoAccounts';
 import { useStrings } from './strings';
 import { useSignIn, type SentCode } from './use-sign-in';
 
-function PhoneStep(props: { phone: string; onSent: (sent: SentCode) => void }): ReactElement {
+interface CardProps {
+  /** Where a new number leads to no Profile setup. */
+  knownOnly?: boolean;
+}
+
+function PhoneStep(
+  props: CardProps & { phone: string; onSent: (sent: SentCode) => void },
+): ReactElement {
   const t = useStrings();
   const { sendCode } = useSignIn();
   const form = useZodForm(routes.requestCode.body, { phone: formatPhone(props.phone) });
@@ -22,7 +29,7 @@ function PhoneStep(props: { phone: string; onSent: (sent: SentCode) => void }): 
         control={form.control}
         name="phone"
         label={t('phone')}
-        hint={t('phoneHint')}
+        hint={t(props.knownOnly ? 'knownPhoneHint' : 'phoneHint')}
         autoComplete="tel"
         onSubmitEditing={send}
       />
@@ -36,7 +43,7 @@ function PhoneStep(props: { phone: string; onSent: (sent: SentCode) => void }): 
   );
 }
 
-export function SignInCard(): ReactElement {
+export function SignInCard({ knownOnly }: CardProps): ReactElement {
   const demo = useHealthQuery().data?.demo;
   const [phone, setPhone] = useState('');
   const [sent, setSent] = useState<SentCode>();
@@ -55,7 +62,7 @@ export function SignInCard(): ReactElement {
             }}
           />
         ) : (
-          <PhoneStep phone={phone} onSent={setSent} />
+          <PhoneStep knownOnly={knownOnly} phone={phone} onSent={setSent} />
         )}
       </View>
       {demo && !sent && <DemoAccounts {...demo} />}
