@@ -18,6 +18,7 @@ export * from './review-queue';
 export * from './route';
 export * from './route-line';
 export * from './routes';
+export * from './shops';
 export * from './typed-input';
 export * from './vietnam-outline';
 export * from './vietnam-time';

@@ -8,6 +8,7 @@ import { dispatchRoutes } from './dispatch';
 import { orderRoutes } from './orders';
 import { reviewRoutes } from './review-queue';
 import { route } from './route';
+import { shopRoutes } from './shops';
 import { walletRoutes } from './wallet';
 
 export const health = z.object({
@@ -37,6 +38,7 @@ export const routes = {
   ...walletRoutes,
   ...orderRoutes,
   ...dispatchRoutes,
+  ...shopRoutes,
   ...contactRoutes,
   ...deletionRoutes,
   ...reviewRoutes,

@@ -10,19 +10,17 @@ import { installDirections, openRoadMap } from './features/directions';
 import { installDispatch } from './features/dispatch';
 import { seedFees } from './features/fares';
 import { installNotices } from './features/notices';
-import { installOrders, type Shopfront } from './features/orders';
+import { installOrders } from './features/orders';
 import { installPhotos } from './features/photos';
 import { installPlaces } from './features/places';
 import { installProfiles } from './features/profiles';
 import { installReports } from './features/reports';
 import { installReviewQueue } from './features/review-queue';
+import { installShops, shopfront } from './features/shops';
 import { installWallet } from './features/wallet';
 import type { ServerOptions } from './shared/options';
 import { Refusal } from './shared/refusal';
 import { Server } from './shared/server';
-
-const noShop = (): Promise<never> => Promise.reject(new Refusal('not_found'));
-const shopfront: Shopfront = { look: noShop, takeStock: noShop };
 
 /** The whole server, ready to `listen`. Sweeps run in the order in which features are installed. */
 export async function assemble(options: ServerOptions): Promise<Server & { mapData: string }> {
@@ -50,6 +48,7 @@ export async function assemble(options: ServerOptions): Promise<Server & { mapDa
   installDayPasses(server);
   installOrders(server, shopfront);
   installDispatch(server, addresses, roads);
+  installShops(server);
   installChat(server);
   installCalls(server);
   installReports(server);

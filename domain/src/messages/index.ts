@@ -7,6 +7,7 @@ import { FIELD_MESSAGES } from './fields';
 import { GENERAL_REFUSALS } from './general';
 import { ORDER_REFUSALS } from './orders';
 import type { Sentence } from './sentence';
+import { SHOP_REFUSALS } from './shops';
 import { WALLET_REFUSALS } from './wallet';
 
 /** Every way in which the server says no: its HTTP status and its sentence. */
@@ -15,6 +16,7 @@ export const REFUSALS = {
   ...ACCOUNT_REFUSALS,
   ...DELETION_REFUSALS,
   ...WALLET_REFUSALS,
+  ...SHOP_REFUSALS,
   ...ORDER_REFUSALS,
 };
 export type RefusalCode = keyof typeof REFUSALS;

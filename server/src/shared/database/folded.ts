@@ -1,0 +1,5 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+/** The domain's `fold` in SQL: lower case with no accents, with no extension or locale needed. */
+export const folded = (text: SQLWrapper): SQL<string> =>
+  sql`lower(translate(regexp_replace(normalize(${text}, NFD), '[\\u0300-\\u036f]', '', 'g'), 'đĐðÐ', 'dddd'))`;
