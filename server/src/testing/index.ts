@@ -19,6 +19,7 @@ import { newPhone, World, type Person } from './world';
 export * from './checks';
 export * from './places';
 export * from './postgres';
+export * from './shops';
 export * from './sockets';
 export * from './world';
 

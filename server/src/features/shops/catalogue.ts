@@ -17,7 +17,11 @@ const ownItems = (merchantId: string, which?: SQL): SQL =>
   and(eq(catalogItems.merchantId, merchantId), which)!;
 
 export const listCatalogue = ({ db }: Reader, merchantId: string): Promise<CatalogItem[]> =>
-  db.select(shownItem).from(catalogItems).where(ownItems(merchantId)).orderBy(desc(catalogItems.seq));
+  db
+    .select(shownItem)
+    .from(catalogItems)
+    .where(ownItems(merchantId))
+    .orderBy(desc(catalogItems.seq));
 
 export async function createItem(
   tx: Tx,
