@@ -240,6 +240,20 @@ CREATE TABLE "reviews" (
 	"reason" text
 );
 --> statement-breakpoint
+CREATE TABLE "catalog_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "catalog_items_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"merchant_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"folded_name" text GENERATED ALWAYS AS (lower(translate(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'), 'đĐðÐ', 'dddd'))) STORED,
+	"price_vnd" bigint NOT NULL,
+	"stock" integer,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"photo_url" text,
+	"request_hash" text NOT NULL,
+	CONSTRAINT "catalog_items_never_oversold" CHECK ("catalog_items"."stock" >= 0)
+);
+--> statement-breakpoint
 CREATE TABLE "used_references" (
 	"hash" text PRIMARY KEY NOT NULL
 );
@@ -285,6 +299,7 @@ ALTER TABLE "places" ADD CONSTRAINT "places_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "reports" ADD CONSTRAINT "reports_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "catalog_items" ADD CONSTRAINT "catalog_items_merchant_id_users_id_fk" FOREIGN KEY ("merchant_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_entries" ADD CONSTRAINT "wallet_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "rate_counts_spent" ON "rate_counts" USING btree ("ends_at") WHERE "rate_counts"."remaining" <= 0;--> statement-breakpoint
@@ -322,6 +337,7 @@ CREATE INDEX "reviews_user_id_index" ON "reviews" USING btree ("user_id");--> st
 CREATE INDEX "reviews_decided_by_index" ON "reviews" USING btree ("decided_by");--> statement-breakpoint
 CREATE INDEX "reviews_waiting" ON "reviews" USING btree ("seq") WHERE "reviews"."outcome" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_one_open_per_account" ON "reviews" USING btree ("user_id","kind") WHERE "reviews"."outcome" is null and "reviews"."kind" in ('provider', 'deletion');--> statement-breakpoint
+CREATE INDEX "catalog_items_merchant_id_seq_index" ON "catalog_items" USING btree ("merchant_id","seq");--> statement-breakpoint
 CREATE INDEX "wallet_entries_user_id_seq_index" ON "wallet_entries" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "wallet_entries_pending" ON "wallet_entries" USING btree ("user_id") WHERE "wallet_entries"."status" = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "wallet_entries_order_settles_once" ON "wallet_entries" USING btree ("order_id","user_id","kind") WHERE "wallet_entries"."order_id" is not null;
