@@ -1,6 +1,6 @@
 import { OFFER_MS, routes } from '@multiservice/domain';
 import type { Page } from '@playwright/test';
-import { button, expect, FIVE_KM_NORTH, MARKET, test } from './support';
+import { button, expect, FIVE_KM_NORTH, MARKET, openTab, test } from './support';
 
 const toggle = (page: Page) => page.getByRole('switch', { name: 'Online' });
 const offerOn = (page: Page) => page.getByRole('dialog', { name: 'New job' });
@@ -54,7 +54,11 @@ test('check 5: a driver buys a pass, drives a 54,000 wallet ride and is paid all
   await button(page, 'Done').click();
 
   await expect(page.getByText('Waiting for a job')).toBeVisible();
-  expect(await driver.call(routes.wallet)).toMatchObject({ balanceVnd: 54_000 });
+  await openTab(page, 'Wallet');
+  await expect(page.getByText('+54,000 VND')).toBeVisible();
+  await expect(page.getByTestId('balance')).toContainText('54,000 VND');
+  const { items } = await driver.call(routes.walletEntries);
+  expect(items.map((entry) => entry.amountVnd).sort()).toEqual([-20_000, 20_000, 54_000]);
 });
 
 test('check 7: an offer that the first driver ignores for 20 s moves to the second', async ({

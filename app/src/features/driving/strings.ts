@@ -84,7 +84,7 @@ export const useStrings = defineStrings({
   },
   vi: {
     resting: 'Bạn đang không nhận cuốc',
-    restingHint: 'Vị trí của bạn chỉ được chia sẻ khi bạn bật nhận việc.',
+    restingHint: 'Vị trí chỉ được chia sẻ khi bạn nhận việc.',
     waiting: 'Đang chờ cuốc mới',
     waitingHint: 'Cuốc trong bán kính {km} km. Bạn có {seconds} giây để trả lời',
     currentJob: 'Cuốc hiện tại',

@@ -2,7 +2,7 @@ import { REFUSALS } from '@multiservice/domain';
 import { useRef, type ReactElement } from 'react';
 import { newId } from '../device';
 import { useFormat, useUiLanguage } from '../i18n';
-import { Button, showToast, useShowError } from '../ui';
+import { Button, useShowError } from '../ui';
 import { useBuyDayPassMutation } from './api';
 import { useStrings } from './strings';
 import { useTodaysPass } from './use-todays-pass';
@@ -19,13 +19,11 @@ export function BuyPassButton(): ReactElement | null {
   if (!pass) return null;
 
   const { date, feeVnd, active } = pass;
-  const purchase = (): Promise<void> => {
+  const purchase = (): Promise<unknown> => {
     // A retry keeps its id, so a reply that was lost costs nothing.
     if (attempt.current.date !== date || attempt.current.feeVnd !== feeVnd)
       attempt.current = { id: newId(), date, feeVnd };
-    return buy(attempt.current)
-      .unwrap()
-      .then(() => showToast(t('bought')), showError);
+    return buy(attempt.current).unwrap().catch(showError);
   };
   return (
     <Button

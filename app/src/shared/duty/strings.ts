@@ -13,7 +13,6 @@ export const useStrings = defineStrings({
     balance: 'Balance',
     passTerms: 'A pass is {fee} and lasts until midnight. You keep all that you earn.',
     buy: "Buy today's pass · {fee}",
-    bought: "You have today's pass",
     topUp: 'Top up',
     endsSoon:
       'Your pass ends at midnight. Work you have accepted goes on, and a new pass is one tap here',
@@ -32,7 +31,6 @@ export const useStrings = defineStrings({
     balance: 'Số dư',
     passTerms: 'Vé ngày giá {fee}, dùng đến nửa đêm. Bạn giữ toàn bộ thu nhập.',
     buy: 'Mua vé hôm nay · {fee}',
-    bought: 'Bạn đã có vé hôm nay',
     topUp: 'Nạp tiền',
     endsSoon:
       'Vé hết hạn lúc nửa đêm. Đơn đã nhận vẫn tiếp tục, và bạn mua vé mới ngay tại đây chỉ với một chạm',

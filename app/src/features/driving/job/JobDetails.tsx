@@ -6,7 +6,7 @@ import { useCommon } from '../../../shared/i18n';
 import { CallButton, CancelOrder, ChatButton, ReportProblem } from '../../../shared/order-actions';
 import { useUser } from '../../../shared/session';
 import { tw } from '../../../shared/theme';
-import { Avatar, Button, Callout, Divider, Fact, Text, useShowError } from '../../../shared/ui';
+import { Avatar, Button, Callout, Divider, Text, useShowError } from '../../../shared/ui';
 import { ParcelRow, Payment, Stop } from '../facts';
 import { useStrings } from '../strings';
 import { mapsLink } from './maps-link';
@@ -64,7 +64,9 @@ export function JobDetails({ order }: { order: Order }): ReactElement {
       {order.note !== '' && <Callout tone="neutral" icon="message-square" text={order.note} />}
       <ParcelRow {...order} />
       {order.items.map((item, line) => (
-        <Fact key={line} label={`${item.qty} ×`} value={item.name} />
+        <Text key={line} color="soft">
+          {item.qty} × {item.name}
+        </Text>
       ))}
       <Divider />
       <View style={tw`flex-row flex-wrap items-center gap-2`}>
@@ -77,7 +79,7 @@ export function JobDetails({ order }: { order: Order }): ReactElement {
         <ChatButton order={order} />
         <CallButton order={order} />
       </View>
-      <CancelOrder order={order} />
+      <CancelOrder order={order} style={tw`min-w-40 self-center`} />
       <ReportProblem order={order} />
     </>
   );

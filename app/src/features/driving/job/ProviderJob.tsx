@@ -39,17 +39,18 @@ function ActiveJob({ order }: { order: Order }): ReactElement {
   const bottomSpace = useBottomSpace();
   const locator = useLocate();
   const { isDemo } = useSharing();
+  const stop = nextStopOf(order);
   useScreenOn();
   return (
     <View style={tw`flex-1 bg-page`}>
       <ScreenStatusBar />
       <View style={[tw`flex-1`, { marginBottom: -PANEL_OVERLAP }]}>
         <TripMap
-          pickup={order.pickup}
+          pickup={stop.kind === 'pickup' ? stop.point : null}
           dropoff={order.dropoff}
           insets={{ top: top + BUTTONS_HEIGHT, bottom: PANEL_OVERLAP }}
         >
-          <OwnMarker target={nextStopOf(order).point} />
+          <OwnMarker target={stop.point} />
         </TripMap>
         <BackButton floating style={[tw`absolute left-4`, { top: top + 8 }]} />
         {isDemo && (

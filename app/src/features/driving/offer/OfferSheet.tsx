@@ -1,18 +1,29 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { api, errorText, isUnanswered } from '../../../shared/api';
 import { useCommon, useFormat, useUiLanguage } from '../../../shared/i18n';
+import { TripMap } from '../../../shared/map';
 import { useAppDispatch } from '../../../shared/store';
-import { tw } from '../../../shared/theme';
+import { shadows, tw } from '../../../shared/theme';
 import { Button, Callout, showToast, Text, useShowError } from '../../../shared/ui';
 import { useAcceptOfferMutation, useDeclineOfferMutation } from '../api';
 import { ParcelRow, Payment, Stop } from '../facts';
+import { OwnMarker } from '../position/OwnMarker';
 import { useStrings } from '../strings';
 import { Countdown } from './Countdown';
 import { Overlay } from './Overlay';
 import { offerClosed, offerRanOut, type OpenOffer } from './slice';
+
+// The library's own is announced as a slider, and this sheet does not move.
+const Backing = ({ style }: BottomSheetBackgroundProps): ReactElement => (
+  <View style={[style, tw`rounded-t-3xl bg-white`, shadows.floating]} />
+);
 
 function Answers({ orderId }: { orderId: string }): ReactElement {
   const common = useCommon();
@@ -68,6 +79,7 @@ export function OfferSheet({ offer, endsAt }: OpenOffer): ReactElement {
   const { money, distance } = useFormat();
   const dispatch = useAppDispatch();
   const { top, bottom } = useSafeAreaInsets();
+  const [sheetHeight, setSheetHeight] = useState(0);
   useEffect(() => Keyboard.dismiss(), []);
   const runOut = (): void => {
     dispatch(offerRanOut());
@@ -75,17 +87,25 @@ export function OfferSheet({ offer, endsAt }: OpenOffer): ReactElement {
   };
   return (
     <Overlay label={t('newJob')}>
+      <StatusBar style="dark" />
+      <TripMap pickup={offer.pickup} insets={{ top, bottom: sheetHeight }}>
+        <OwnMarker target={offer.pickup} />
+      </TripMap>
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
         topInset={top}
         handleComponent={null}
-        backgroundComponent={null}
-        enableOverDrag={false}
+        backgroundComponent={Backing}
+        enableContentPanningGesture={false}
+        overDragResistanceFactor={0}
       >
-        <BottomSheetScrollView style={tw`rounded-t-3xl bg-white`}>
-          <View style={[tw`gap-4 px-5 pt-5`, { paddingBottom: bottom + 20 }]}>
+        <BottomSheetScrollView>
+          <View
+            onLayout={({ nativeEvent }) => setSheetHeight(nativeEvent.layout.height)}
+            style={[tw`gap-4 px-5 pt-5`, { paddingBottom: bottom + 20 }]}
+          >
             <View style={tw`flex-row items-center gap-3`}>
               <View style={tw`flex-1`}>
                 <Text variant="overline" color="muted">

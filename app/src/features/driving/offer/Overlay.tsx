@@ -7,7 +7,7 @@ import { phoneColumn, tw } from '../../../shared/theme';
 /** Covers everything, open dialogs too. iOS will not present a second modal over one of those. */
 export function Overlay({ label, children }: { label: string; children: ReactNode }): ReactElement {
   const content = (
-    <GestureHandlerRootView style={tw`flex-1 bg-slate-900/40`}>
+    <GestureHandlerRootView style={tw`flex-1 bg-navy`}>
       <View style={phoneColumn}>{children}</View>
     </GestureHandlerRootView>
   );

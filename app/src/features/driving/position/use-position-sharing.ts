@@ -1,4 +1,4 @@
-import { POSITION_STALE_MS, SECOND_MS, type LatLng } from '@multiservice/domain';
+import { MINUTE_MS, POSITION_STALE_MS, SECOND_MS, type LatLng } from '@multiservice/domain';
 import { useEffect, useEffectEvent } from 'react';
 import { api, useMeQuery } from '../../../shared/api';
 import { useOnForeground } from '../../../shared/device';
@@ -65,7 +65,10 @@ export function usePositionSharing(onDuty: boolean): void {
   const language = useUiLanguage();
   const { consented, pin } = useSharing();
   const sharing = onDuty && (consented || pin !== null);
-  const confirmedAt = useMeQuery().fulfilledTimeStamp;
+  // No event says that the driver went offline on another phone.
+  const { fulfilledTimeStamp: confirmedAt } = useMeQuery(undefined, {
+    pollingInterval: onDuty ? MINUTE_MS : 0,
+  });
 
   // "Off duty" from the server stops the reports. They resume if the next word is otherwise.
   useEffect(() => {
