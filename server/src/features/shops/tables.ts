@@ -35,4 +35,5 @@ eraseRows(catalogItems, {
   holds: "Merchants' catalogues",
   lasts: 'Until the merchant deletes an item',
   ties: { merchant: ({ id }) => eq(catalogItems.merchantId, id) },
+  download: { skipColumns: ['foldedName', 'requestHash'] },
 });
