@@ -9,7 +9,7 @@ import {
 } from '@multiservice/domain';
 import { Refusal } from '../../shared/refusal';
 import type { Tx } from '../../shared/server';
-import { addRating } from '../accounts';
+import { addRating, lockCaller, requireActive } from '../accounts';
 import { notify } from '../notices';
 import { changeOrder, hasEnded, lockOwnOrder } from './change';
 import { completeOrder, endUnfulfilled } from './settlement';
@@ -45,7 +45,10 @@ export async function stepOrder(
     throw new Refusal('step_not_yours');
 
   if (state === 'completed') return completeOrder(tx, order);
-  if (state === 'accepted') await notify(tx, order.customerId, 'merchant_accepted', { orderId });
+  if (state === 'accepted') {
+    requireActive(await lockCaller(tx, userId));
+    await notify(tx, order.customerId, 'merchant_accepted', { orderId });
+  }
   if (state === 'ready') await notify(tx, providerId, 'order_ready', { orderId });
   return changeOrder(tx, order, {
     state,

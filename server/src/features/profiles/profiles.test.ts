@@ -2,11 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { routes } from '@multiservice/domain';
 import { expect, test } from 'vitest';
 import {
+  addItem,
   anotherAdmin,
+  basketOf,
   expectCleanAudit,
   MARKET,
   newPhone,
   outcomeOf,
+  placeBasket,
   rowsOf,
   startRide,
   startWorld,
@@ -161,4 +164,18 @@ test('restoring approves nobody, no admin decides on themselves, and each decisi
   expect(await rowsOf(world, `select decided_by from reviews where kind = 'suspension'`)).toEqual([
     { decided_by: winner.user.id },
   ]);
+});
+
+test('a suspended merchant finishes an accepted order, and accepts no other', async () => {
+  const world = await startWorld();
+  const [customer, merchant] = [await world.customer(), await world.onlineProvider('merchant')];
+  const basket = basketOf(await addItem(merchant));
+  const [accepted, placed] = [
+    await placeBasket(customer, basket),
+    await placeBasket(customer, basket),
+  ];
+  await world.drive(merchant, accepted.id, 'accepted');
+  await (await world.admin()).call(routes.suspendUser, { userId: merchant.user.id, reason: 'Why' });
+  expect(await outcomeOf(world.drive(merchant, placed.id))).toBe('account_suspended');
+  expect(await world.drive(merchant, accepted.id)).toMatchObject({ state: 'completed' });
 });
