@@ -73,7 +73,7 @@ export class World {
         message: error.message,
       });
     }
-    return text ? JSON.parse(text) : undefined;
+    return response.headers.get('content-type')?.includes('json') ? JSON.parse(text) : text;
   }
 
   call<R extends Route>(route: R, args?: ArgsOf<R>, token?: string): Promise<ReplyOf<R>> {
