@@ -1,5 +1,5 @@
 import type { Order } from '@multiservice/domain';
-import { StackActions } from '@react-navigation/native';
+import { StackActions, type NavigationState } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
 import { useStack } from '../routes';
@@ -15,7 +15,9 @@ const ABANDON_RETRY_MS = 2000;
 function useOpenTracking(): (order: Order) => void {
   const stack = useStack();
   return ({ id }) => {
-    if (stack.getState().index > 0) stack.dispatch(StackActions.popToTop());
+    // Above the screens there is no state until the user has first moved.
+    const state = stack.getState() as NavigationState | undefined;
+    if (state?.index) stack.dispatch(StackActions.popToTop());
     stack.navigate('Tracking', { orderId: id });
   };
 }
@@ -48,6 +50,10 @@ export function usePlaceOrder(): (draft: OrderDraft) => Promise<void> {
     if (order) openTracking(order);
   };
 }
+
+/** True until the server has said what became of an unanswered order. */
+export const useIsAbandoning = (): boolean =>
+  useSelector(orderAttemptSlice.selectors.idToAbandon) !== null;
 
 /** Sends `abandon` for an unanswered order until the server acknowledges it. Always mounted. */
 export function AbandonRetry(): null {
