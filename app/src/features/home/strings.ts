@@ -34,7 +34,7 @@ export const useStrings = defineStrings({
     dropoff: 'Điểm đến',
     activeOrders: 'Đơn đang thực hiện',
     recentOrders: 'Đơn gần đây',
-    noOrdersHint: 'Chọn một dịch vụ ở trên để đặt đơn đầu tiên.',
+    noOrdersHint: 'Chọn một dịch vụ để bắt đầu.',
 
     ride: 'Xe máy, ô tô',
     private_driver: 'Đưa đón tận nơi',

@@ -10,7 +10,6 @@ import { View } from 'react-native';
 import { useCommon, useFormat } from '../../shared/i18n';
 import { usePlaceOrder, useQuoteQuery } from '../../shared/ordering';
 import { useStack } from '../../shared/routes';
-import { tw } from '../../shared/theme';
 import { Button, Callout, Text, useShowError } from '../../shared/ui';
 import { MapCard } from './MapCard';
 import { Summary, type OrderProps } from './parts';
@@ -52,7 +51,9 @@ function BookAtOnce({ request }: { request: TripRequest }): ReactElement {
   );
 }
 
-function causeOf({ cancelledBy, state, merchant }: Order) {
+type Cause = 'no_provider' | 'byShop' | 'byDriver' | 'byCustomer' | 'bySystem';
+
+function causeOf({ cancelledBy, state, merchant }: Order): Cause {
   if (state === 'no_provider') return state;
   if (cancelledBy === 'provider') return merchant ? 'byShop' : 'byDriver';
   return cancelledBy === 'customer' ? 'byCustomer' : 'bySystem';

@@ -55,7 +55,7 @@ export function Eta({ order, feed }: Props): ReactElement | null {
   if (!count || isStale) return null;
   const firstStop = order.merchant ? 'toShop' : 'toPickup';
   return (
-    <View accessible style={tw`items-center rounded-2xl bg-navy px-3 py-1.5`}>
+    <View accessible testID="eta" style={tw`items-center rounded-2xl bg-navy px-3 py-1.5`}>
       <Text color="white" style={tw`text-lg font-bold`}>
         {t('minutes', { count })}
       </Text>

@@ -19,7 +19,7 @@ export function ConnectionDot(): ReactElement {
     <View style={tw`flex-row items-center gap-1.5`}>
       <View style={[tw`h-2 w-2 rounded-full`, connected ? tw`bg-live` : tw`bg-disabled`]} />
       <Text variant="caption" color="muted">
-        {t(connected ? 'live' : 'reconnecting')}
+        {t(connected ? 'connected' : 'reconnecting')}
       </Text>
     </View>
   );
@@ -39,7 +39,12 @@ export function Progress({ order }: OrderProps): ReactElement {
       {steps.map(({ from }, index) => (
         <View
           key={from}
-          style={[tw`h-1 flex-1 rounded-full`, index <= reached ? tw`bg-primary` : tw`bg-line`]}
+          style={[
+            tw`h-1 flex-1 rounded-full`,
+            tw`bg-line`,
+            index === reached && tw`bg-blue-300`,
+            index < reached && tw`bg-primary`,
+          ]}
         />
       ))}
     </View>

@@ -2,7 +2,7 @@ import { defineStrings } from '../../shared/i18n';
 
 export const useStrings = defineStrings({
   en: {
-    live: 'Live',
+    connected: 'Connected',
     reconnecting: 'Reconnecting',
     searching: 'Asking the nearest drivers, for up to 5 minutes',
     placed: 'Waiting for the shop to accept',
@@ -38,7 +38,7 @@ export const useStrings = defineStrings({
     yourRating: 'Your rating',
   },
   vi: {
-    live: 'Trực tiếp',
+    connected: 'Đã kết nối',
     reconnecting: 'Đang kết nối lại',
     searching: 'Đang hỏi các tài xế gần nhất, tối đa 5 phút',
     placed: 'Đang chờ cửa hàng nhận đơn',

@@ -1,35 +1,15 @@
 import type { PayMethod } from '@multiservice/domain';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { errorText, refusalOf } from '../../shared/api';
 import { UnsavedGuard } from '../../shared/form';
-import { useFormat, useUiLanguage } from '../../shared/i18n';
+import { useFormat } from '../../shared/i18n';
 import { PayChoice, usePlaceOrder } from '../../shared/ordering';
-import { useStack } from '../../shared/routes';
 import { tw } from '../../shared/theme';
-import { Button, Callout, IconButton } from '../../shared/ui';
-import type { DetailsForm, TripDetails } from './details-form';
+import { Button, IconButton } from '../../shared/ui';
+import { useParcel, type DetailsForm, type TripDetails } from './details-form';
+import { Failure } from './Failure';
 import { useStrings } from './strings';
 import type { Stop, Trip } from './use-trip';
-
-function Failure({ error }: { error: unknown }): ReactElement {
-  const t = useStrings();
-  const stack = useStack();
-  const language = useUiLanguage();
-  const orderId = refusalOf(error)?.details?.orderId;
-  return (
-    <Callout tone="danger" text={errorText(error, language)}>
-      {typeof orderId === 'string' && (
-        <Button
-          compact
-          variant="outline"
-          label={t('showRide')}
-          onPress={() => stack.navigate('Tracking', { orderId })}
-        />
-      )}
-    </Callout>
-  );
-}
 
 interface Props {
   trip: Trip;
@@ -45,6 +25,7 @@ export function BookBar({ trip, form, onEdit }: Props): ReactElement {
   const [payMethod, setPayMethod] = useState<PayMethod>('cash');
   const [failure, setFailure] = useState<{ error: unknown; choices: string }>();
   const hasNote = Boolean(useWatch({ control: form.control, name: 'note' }));
+  const lacksParcel = !useParcel(form) && form.getValues('type') === 'goods';
   const { isDirty, isSubmitting } = form.formState;
   const { pickup, dropoff, vehicleClass, totalVnd } = trip;
   const choices = JSON.stringify([pickup, dropoff, vehicleClass, payMethod]);
@@ -81,13 +62,17 @@ export function BookBar({ trip, form, onEdit }: Props): ReactElement {
           style={[tw`rounded-xl border`, hasNote ? tw`border-primary bg-blue-50` : tw`border-line`]}
         />
       </PayChoice>
-      <Button
-        needsConnection
-        label={totalVnd === undefined ? t('book') : t('bookAt', { fare: format.money(totalVnd) })}
-        disabled={totalVnd === undefined}
-        busy={isSubmitting}
-        onPress={() => form.handleSubmit(book, () => onEdit('details'))()}
-      />
+      {lacksParcel ? (
+        <Button needsConnection label={t('addParcel')} onPress={() => onEdit('details')} />
+      ) : (
+        <Button
+          needsConnection
+          label={totalVnd === undefined ? t('book') : t('bookAt', { fare: format.money(totalVnd) })}
+          disabled={totalVnd === undefined}
+          busy={isSubmitting}
+          onPress={() => form.handleSubmit(book, () => onEdit('details'))()}
+        />
+      )}
       {guard}
     </>
   );

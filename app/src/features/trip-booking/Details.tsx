@@ -1,11 +1,10 @@
-import { PACKAGE_SIZES, parcel } from '@multiservice/domain';
+import { PACKAGE_SIZES } from '@multiservice/domain';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { ChoiceField, PhoneField, TextField } from '../../shared/form';
 import { useCommon, useFormat } from '../../shared/i18n';
 import { tw } from '../../shared/theme';
 import { Button, Dialog, Row } from '../../shared/ui';
-import type { DetailsForm } from './details-form';
+import { useParcel, type DetailsForm } from './details-form';
 import { useStrings } from './strings';
 
 interface Props {
@@ -76,9 +75,9 @@ export function ParcelSummary({ form, onPress }: Props & { onPress: () => void }
   const t = useStrings();
   const common = useCommon();
   const format = useFormat();
-  const { data } = parcel.safeParse(useWatch({ control: form.control }));
-  const detail = data
-    ? `${common(data.packageSize)} · ${format.number(data.weightKg)} kg · ${data.recipientName}`
+  const parcel = useParcel(form);
+  const detail = parcel
+    ? `${common(parcel.packageSize)} · ${format.number(parcel.weightKg)} kg · ${parcel.recipientName}`
     : t('parcelHint');
   return (
     <Row

@@ -1,4 +1,5 @@
 import { orderNote, parcel, type TripType } from '@multiservice/domain';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useZodForm, type ZodForm } from '../../shared/form';
 
@@ -20,3 +21,7 @@ const NO_PARCEL = {
 /** What is typed for a trip: a note and, for goods, the parcel and its recipient. */
 export const useDetailsForm = (type: TripType): DetailsForm =>
   useZodForm(details, type === 'goods' ? { type, note: '', ...NO_PARCEL } : { type, note: '' });
+
+/** The parcel, once all of it has been typed correctly. */
+export const useParcel = ({ control }: DetailsForm): z.output<typeof parcel> | undefined =>
+  parcel.safeParse(useWatch({ control })).data;

@@ -15,6 +15,8 @@ export const useStrings = defineStrings({
     byRoad: '{distance} by road, about {minutes} min',
     book: 'Book',
     bookAt: 'Book · {fare}',
+    checking: 'Checking whether the booking went through…',
+    nothingBooked: 'Nothing was booked, and you were not charged.',
     showRide: 'Show that ride',
     noteTitle: 'Note for the driver',
     noteHint: 'Such as the gate where you will wait',
@@ -26,6 +28,7 @@ export const useStrings = defineStrings({
     weightHint: 'From 0.1 to 30 kg. It does not change the price',
     recipientName: 'Recipient’s name',
     recipientPhone: 'Recipient’s phone',
+    addParcel: 'Add parcel and recipient',
     done: 'Done',
   },
   vi: {
@@ -42,6 +45,8 @@ export const useStrings = defineStrings({
     byRoad: '{distance} đường bộ, khoảng {minutes} phút',
     book: 'Đặt chuyến',
     bookAt: 'Đặt chuyến · {fare}',
+    checking: 'Đang kiểm tra xem chuyến đã được đặt chưa…',
+    nothingBooked: 'Chuyến chưa được đặt và bạn không bị tính tiền.',
     showRide: 'Xem chuyến đó',
     noteTitle: 'Ghi chú cho tài xế',
     noteHint: 'Ví dụ: cổng nơi bạn sẽ đứng chờ',
@@ -53,6 +58,7 @@ export const useStrings = defineStrings({
     weightHint: 'Từ 0,1 đến 30 kg, không làm thay đổi giá',
     recipientName: 'Tên người nhận',
     recipientPhone: 'Số điện thoại người nhận',
+    addParcel: 'Nhập kiện hàng và người nhận',
     done: 'Xong',
   },
 });
