@@ -1,4 +1,4 @@
-import type { Order, Page, ProviderProfile, User } from '@multiservice/domain';
+import type { ChatMessage, Order, Page, ProviderProfile, User } from '@multiservice/domain';
 import { randomUUID } from 'node:crypto';
 
 const MORNING = '2030-03-04T03:00:00.000Z';
@@ -106,5 +106,15 @@ export const anOrder = (changes: Partial<Order> = {}): Order => ({
   createdAt: MORNING,
   updatedAt: MORNING,
   endedAt: null,
+  ...changes,
+});
+
+/** From the driver, unless `changes` names another sender. */
+export const aMessage = ({ id }: Order, changes: Partial<ChatMessage> = {}): ChatMessage => ({
+  id: randomUUID(),
+  orderId: id,
+  senderId: DRIVER_ID,
+  text: 'On my way',
+  sentAt: MORNING,
   ...changes,
 });

@@ -1,7 +1,7 @@
 import { routes, type User } from '@multiservice/domain';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 import { Providers } from '../redux/Providers';
 import { openStore, type OpenedStore } from '../redux/store';
@@ -79,3 +79,7 @@ export async function renderScreen(
   );
   return { store, went, wentBack: () => navigation.getCurrentRoute()?.name === 'Before' };
 }
+
+/** Presses a button once it is there. */
+export const press = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }));

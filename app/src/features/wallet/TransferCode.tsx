@@ -1,10 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
+import { Suspense, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import type { QRCodeProps } from 'react-native-qrcode-svg';
 import { colors, tw } from '../../shared/theme';
 import { Text, useDebounced } from '../../shared/ui';
 import { useTransferDetailsQuery } from './api';
+import { QrCode } from './QrCode';
 import { useStrings } from './strings';
 
 const SIZE = 168;
@@ -13,12 +13,6 @@ const Note = ({ text }: { text: string }): ReactElement => (
   <Text color="muted" style={tw`text-center`}>
     {text}
   </Text>
-);
-const Unavailable = (): ReactElement => <Note text={useStrings()('noCode')} />;
-
-// A browser fetches this part when it is first shown, which can fail.
-const QrCode = lazy<ComponentType<QRCodeProps>>(() =>
-  import('react-native-qrcode-svg').catch(() => ({ default: Unavailable })),
 );
 
 interface Props {
@@ -35,7 +29,7 @@ export function TransferCode({ amountVnd, reference }: Props): ReactElement {
     amountVnd && isSettled ? settled : skipToken,
   );
   if (!amountVnd) return <Note text={t('codeNeedsAmount')} />;
-  if (currentData ? !currentData.vietQr : isError) return <Unavailable />;
+  if (currentData ? !currentData.vietQr : isError) return <Note text={t('noCode')} />;
   const spinner = <ActivityIndicator aria-hidden color={colors.primary} />;
   return (
     <>

@@ -1,6 +1,6 @@
 import { withdrawalRequest } from '@multiservice/domain';
 import type { ReactElement } from 'react';
-import { useWalletQuery } from '../../shared/api';
+import { refusalOf, useWalletQuery } from '../../shared/api';
 import { AmountField, TextField, UnsavedGuard, useZodForm } from '../../shared/form';
 import { useFormat } from '../../shared/i18n';
 import { tw } from '../../shared/theme';
@@ -14,16 +14,23 @@ const BLANK = { amountVnd: '', bankName: '', accountNumber: '', accountName: '' 
 
 export function Withdraw(): ReactElement {
   const t = useStrings();
-  const { money } = useFormat();
+  const { money, number } = useFormat();
   const balanceVnd = useWalletQuery().data?.balanceVnd ?? 0;
   const [withdraw] = useWithdrawMutation();
   const sendOnce = useSendOnce(t('withdrawalSent'));
   const form = useZodForm(withdrawal, BLANK);
   const { control } = form;
   const { isDirty, isSubmitting } = form.formState;
-  const send = form.submit((values) => sendOnce((id) => withdraw({ id, ...values }).unwrap()));
+  const blameAmount = (error: unknown): void => {
+    const refusal = refusalOf(error);
+    if (refusal?.code !== 'balance_too_low') throw error;
+    form.setError('amountVnd', { type: 'server', message: refusal.message }, { shouldFocus: true });
+  };
+  const send = form.submit((values) =>
+    sendOnce((id) => withdraw({ id, ...values }).unwrap()).catch(blameAmount),
+  );
   const takeAll = (): void =>
-    form.setValue('amountVnd', String(balanceVnd), { shouldDirty: true, shouldValidate: true });
+    form.setValue('amountVnd', number(balanceVnd), { shouldDirty: true, shouldValidate: true });
 
   const footer = (
     <Button needsConnection label={t('requestWithdrawal')} busy={isSubmitting} onPress={send} />
