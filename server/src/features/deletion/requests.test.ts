@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, routes, SEARCH_MS } from '@multiservice/domain';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { newPhone, openWorld, START, startWorld, type Person, type TestWorld } from '../../testing';
-import { addAdmin } from '../accounts';
+import {
+  anotherAdmin,
+  BANK_ACCOUNT,
+  openWorld,
+  rowsOf,
+  START,
+  startWorld,
+  type Person,
+  type TestWorld,
+} from '../../testing';
 import { payOutLeftover } from '.';
-
-const BANK = { bankName: 'Vietcombank', accountNumber: '0123456789', accountName: 'TEST' };
 
 let world: TestWorld;
 beforeAll(async () => void (world = await openWorld()));
@@ -74,9 +80,7 @@ describe('asking', () => {
 
   test('the last admin cannot ask, and another cannot approve their own request', async () => {
     await refusedWith(ask(await world.admin()), 'last_admin');
-    const phone = `+84${newPhone().slice(1)}`;
-    await addAdmin(world.server, phone, 'Second admin');
-    const second = await world.signIn(phone);
+    const second = await anotherAdmin(world);
     await ask(second);
     const [item] = await queueOf(second);
     await refusedWith(second.call(routes.approve, { itemId: item.id }), 'own_request');
@@ -102,7 +106,7 @@ describe('while pending', () => {
     ])
       await refusedWith(call(), 'account_deletion_pending');
     const returning = await world.signIn(driver.user.phone);
-    await returning.call(routes.withdraw, { id, amountVnd: 50_000, ...BANK });
+    await returning.call(routes.withdraw, { id, amountVnd: 50_000, ...BANK_ACCOUNT });
     expect(await returning.call(routes.deletionStanding)).toMatchObject({
       requestedAt: START,
       balanceVnd: 0,
@@ -159,7 +163,7 @@ describe('the review', () => {
     await world.drive(driver, orderId);
     await driver.call(routes.setOnline, { online: false });
     await world.topUp(customer, 20_000);
-    await customer.call(routes.withdraw, { id: randomUUID(), amountVnd: 5000, ...BANK });
+    await customer.call(routes.withdraw, { id: randomUUID(), amountVnd: 5000, ...BANK_ACCOUNT });
     await customer.call(routes.requestTopUp, { id: randomUUID(), amountVnd: 1, reference: 'WAIT' });
     await driver.call(routes.reportOrder, { orderId, id: randomUUID(), reason: 'Did not pay' });
     await ask(customer);
@@ -222,4 +226,17 @@ describe('afterwards', () => {
     expect(tries.sort()).toEqual([70_000, 'receipt_paid_out', 'receipt_paid_out']);
     expect(await receiptOf(receiptCode)).toMatchObject({ leftoverVnd: 0, paidOutAt: START });
   });
+});
+
+test('the embedded database downloads and erases the same way', async () => {
+  const embedded = await startWorld({ database: {} });
+  const driver = await embedded.provider('driver');
+  const { tables } = await driver.call(routes.personalData);
+  expect(tables.providers.rows).toMatchObject([{ plate: '51A-123.45' }]);
+  expect(tables.photos.rows).toMatchObject([{ jpeg: expect.stringMatching(/^\/9j\//) }]);
+  await ask(driver);
+  await embedded.decide(driver, 'deletion');
+  expect(
+    await rowsOf(embedded, `select name, phone from users where id = '${driver.user.id}'`),
+  ).toEqual([{ name: '', phone: null }]);
 });
