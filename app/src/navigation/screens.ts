@@ -5,7 +5,9 @@ import { Chat, OutboxSender } from '../features/chat';
 import { DriverWatch, ProviderHome, ProviderJob } from '../features/driving';
 import { Deletion, DeletionOpener, Goodbye } from '../features/deletion';
 import { Home } from '../features/home';
+import { Catalogue, CatalogueItem, MerchantOrders } from '../features/merchant';
 import { EditProfile, ProfileSetup, SignIn, Waiting } from '../features/onboarding';
+import { Cart, Checkout, Menu, MerchantList } from '../features/shopping';
 import { Tracking } from '../features/tracking';
 import { TripBooking } from '../features/trip-booking';
 import { AbandonRetry } from '../shared/ordering';
@@ -22,6 +24,8 @@ export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
   // Drivers
   ProviderHome,
   // Merchants
+  MerchantOrders,
+  Catalogue,
   // Businesses
   // Admins
   ReviewQueue,
@@ -41,6 +45,11 @@ export const STACK_SCREENS: Partial<Record<keyof StackParams, ComponentType>> = 
   // Jobs
   ProviderJob,
   // Shops
+  MerchantList,
+  Menu,
+  Cart,
+  Checkout,
+  CatalogueItem,
   // Bookings
   // Money and history
   TopUp,

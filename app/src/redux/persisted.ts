@@ -8,6 +8,8 @@ export const PERSISTED_SLICES = [
   'sharing',
   'deletionReceipt',
   'orderAttempt',
+  'cart',
+  'shopsSeen',
   'chatRead',
   'chatOutbox',
   //
@@ -22,6 +24,9 @@ export const PERSISTED_QUERIES: Record<string, number> = {
   walletEntries: 1,
   chatMessages: 5,
   deletionStanding: 1,
+  merchants: 6,
+  menu: 5,
+  catalogue: 1,
   savedPlaces: 1,
   recentDestinations: 1,
 };

@@ -1,6 +1,7 @@
 import { chatOutboxSlice } from '../features/chat';
 import { offerSlice, sharingSlice, signalSlice } from '../features/driving';
 import { receiptSlice } from '../features/deletion';
+import { cartSlice, shopsSeenSlice } from '../features/shopping';
 import { api } from '../shared/api';
 import { connectionSlice, whereaboutsSlice } from '../shared/device';
 import { languageSlice } from '../shared/i18n';
@@ -24,6 +25,8 @@ export const USER_SLICES = [
   sharingSlice,
   signalSlice,
   orderAttemptSlice,
+  cartSlice,
+  shopsSeenSlice,
   chatReadSlice,
   chatOutboxSlice,
   //

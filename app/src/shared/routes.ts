@@ -1,5 +1,6 @@
 import type {
   BookedType,
+  CatalogItem,
   Point,
   Role,
   ShopType,
@@ -50,6 +51,7 @@ export type StackParams = {
   Menu: { merchantId: string; type: ShopType };
   Cart: undefined;
   Checkout: undefined;
+  CatalogueItem: { item?: CatalogItem };
 
   BusinessList: { type: BookedType };
   OfferingDetail: { offeringId: string };

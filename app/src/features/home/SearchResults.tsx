@@ -8,6 +8,7 @@ import { openService } from '../../shared/services';
 import { tw } from '../../shared/theme';
 import { Card, Row, ServiceMark, Text } from '../../shared/ui';
 import { findServices } from './catalogue';
+import { FoundMerchants } from './FoundMerchants';
 import { FoundPlaces } from './FoundPlaces';
 import { Section } from './Section';
 import { useStrings } from './strings';
@@ -54,6 +55,7 @@ export function SearchResults({ typed, onDone }: Props): ReactElement {
       {typed.trim() ? (
         <>
           <FoundServices typed={typed} onDone={onDone} />
+          <FoundMerchants typed={typed} onDone={onDone} />
           <FoundPlaces typed={typed} onPick={rideTo} />
         </>
       ) : (

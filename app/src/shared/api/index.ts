@@ -19,4 +19,5 @@ export {
   useOrderQuery,
   type WithOrders,
 } from './orders';
+export { useMenuQuery, useMerchantSearchInfiniteQuery, useMerchantsInfiniteQuery } from './merchants';
 export { SERVER_URL } from './server-url';

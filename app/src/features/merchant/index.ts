@@ -1,0 +1,3 @@
+export { Catalogue } from './Catalogue';
+export { CatalogueItem } from './CatalogueItem';
+export { MerchantOrders } from './MerchantOrders';
