@@ -6,7 +6,18 @@ import { useFormat } from '../../shared/i18n';
 import { useServerEvent } from '../../shared/realtime';
 import { useStack } from '../../shared/routes';
 import { tw } from '../../shared/theme';
-import { Badge, Button, Card, List, Page, Photo, Tap, Text, Toggle, useShowError } from '../../shared/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  List,
+  Page,
+  Photo,
+  Tap,
+  Text,
+  Toggle,
+  useShowError,
+} from '../../shared/ui';
 import { useCatalogueQuery, useEditItemMutation } from './api';
 import { useStrings } from './strings';
 
@@ -60,7 +71,14 @@ export function Catalogue(): ReactElement {
     <Page
       title={t('catalogue')}
       scroll={false}
-      footer={<Button needsConnection icon="plus" label={t('addItem')} onPress={() => stack.navigate('CatalogueItem', {})} />}
+      footer={
+        <Button
+          needsConnection
+          icon="plus"
+          label={t('addItem')}
+          onPress={() => stack.navigate('CatalogueItem', {})}
+        />
+      }
     >
       <List
         query={query}

@@ -10,7 +10,9 @@ import { Button, ConfirmDialog, IconButton, Page } from '../../shared/ui';
 import { useCreateItemMutation, useDeleteItemMutation, useEditItemMutation } from './api';
 import { useStrings } from './strings';
 
-const blankAsNull = z.string().transform((typed): string | number | null | undefined => typed.trim() || null);
+const blankAsNull = z
+  .string()
+  .transform((typed): string | number | null | undefined => typed.trim() || null);
 const itemForm = catalogItemFields
   .omit({ hidden: true })
   .extend({ stock: blankAsNull.pipe(catalogItemFields.shape.stock) });
@@ -52,15 +54,35 @@ export function CatalogueItem(): ReactElement {
   return (
     <Page
       title={t(item ? 'editItem' : 'addItem')}
-      action={item && <IconButton icon="trash-2" color="danger" label={common('delete')} onPress={() => setDeleting(true)} />}
+      action={
+        item && (
+          <IconButton
+            icon="trash-2"
+            color="danger"
+            label={common('delete')}
+            onPress={() => setDeleting(true)}
+          />
+        )
+      }
       footer={<Button needsConnection label={common('save')} busy={isSubmitting} onPress={save} />}
     >
       <TextField control={control} name="name" label={t('name')} />
       <AmountField control={control} name="priceVnd" label={t('price')} hint={t('priceHint')} />
-      <TextField control={control} name="stock" inputMode="numeric" label={t('stock')} hint={t('stockHint')} />
+      <TextField
+        control={control}
+        name="stock"
+        inputMode="numeric"
+        label={t('stock')}
+        hint={t('stockHint')}
+      />
       <PhotoField control={control} name="photoUrl" label={t('photo')} />
       {Boolean(photoUrl) && (
-        <Button compact variant="plain" label={t('removePhoto')} onPress={() => form.setValue('photoUrl', null, { shouldDirty: true })} />
+        <Button
+          compact
+          variant="plain"
+          label={t('removePhoto')}
+          onPress={() => form.setValue('photoUrl', null, { shouldDirty: true })}
+        />
       )}
       <UnsavedGuard when={isDirty && !done} />
       {item && deleting && (
@@ -69,7 +91,11 @@ export function CatalogueItem(): ReactElement {
           title={t('deleteTitle', { name: item.name })}
           message={t('deleteMessage')}
           confirmLabel={common('delete')}
-          onConfirm={() => deleteItem({ itemId: item.id }).unwrap().then(() => setDone(true))}
+          onConfirm={() =>
+            deleteItem({ itemId: item.id })
+              .unwrap()
+              .then(() => setDone(true))
+          }
           onClose={() => setDeleting(false)}
         />
       )}

@@ -21,7 +21,12 @@ function NothingOnSale(): ReactElement | null {
   if (!items?.every(({ hidden }) => hidden)) return null;
   return (
     <Callout text={t('nothingOnSale')}>
-      <Button compact variant="outline" label={t('addItem')} onPress={() => stack.navigate('CatalogueItem', {})} />
+      <Button
+        compact
+        variant="outline"
+        label={t('addItem')}
+        onPress={() => stack.navigate('CatalogueItem', {})}
+      />
     </Callout>
   );
 }
@@ -41,7 +46,9 @@ export function MerchantOrders(): ReactElement {
     <Page
       title={t('orders')}
       scroll={false}
-      header={<ChoiceGroup label={t('orders')} options={options} value={shown} onChange={setShown} />}
+      header={
+        <ChoiceGroup label={t('orders')} options={options} value={shown} onChange={setShown} />
+      }
     >
       {shown === 'incoming' ? (
         <List

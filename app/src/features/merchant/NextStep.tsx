@@ -31,7 +31,12 @@ function Answer({ order }: { order: Order }): ReactElement {
   const [asking, setAsking] = useState(false);
   return (
     <View style={tw`flex-row gap-2`}>
-      <Button variant="outline" label={t('reject')} disabled={offline} onPress={() => setAsking(true)} />
+      <Button
+        variant="outline"
+        label={t('reject')}
+        disabled={offline}
+        onPress={() => setAsking(true)}
+      />
       <Step order={order} state="accepted" label={common('accept')} />
       {asking && (
         <ConfirmDialog
@@ -54,10 +59,18 @@ function DeliverMyself({ order }: { order: Order }): ReactElement {
   const format = useFormat();
   const [step] = useStepShopOrderMutation();
   const [asking, setAsking] = useState(false);
-  const terms = { address: order.dropoff?.address ?? '', amount: format.money(order.deliveryFeeVnd) };
+  const terms = {
+    address: order.dropoff?.address ?? '',
+    amount: format.money(order.deliveryFeeVnd),
+  };
   return (
     <>
-      <Button needsConnection variant={order.courierOverdue ? 'primary' : 'soft'} label={t('deliverMyself')} onPress={() => setAsking(true)} />
+      <Button
+        needsConnection
+        variant={order.courierOverdue ? 'primary' : 'soft'}
+        label={t('deliverMyself')}
+        onPress={() => setAsking(true)}
+      />
       {asking && (
         <ConfirmDialog
           title={t('deliverMyself')}

@@ -2,11 +2,27 @@ import { after, SEARCH_MS, type Order } from '@multiservice/domain';
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 import { useCommon, useFormat } from '../../shared/i18n';
-import { CallButton, CancelOrder, ChatButton, ItemLine, ReportProblem } from '../../shared/order-actions';
+import {
+  CallButton,
+  CancelOrder,
+  ChatButton,
+  ItemLine,
+  ReportProblem,
+} from '../../shared/order-actions';
 import { mapsLink } from '../../shared/device';
 import { useStack } from '../../shared/routes';
 import { tw } from '../../shared/theme';
-import { Badge, Callout, Card, Divider, Fact, Row, ServiceMark, Text, useShowError } from '../../shared/ui';
+import {
+  Badge,
+  Callout,
+  Card,
+  Divider,
+  Fact,
+  Row,
+  ServiceMark,
+  Text,
+  useShowError,
+} from '../../shared/ui';
 import { NextStep } from './NextStep';
 import { useStrings } from './strings';
 
@@ -32,7 +48,9 @@ function Carrier({ order }: Props): ReactElement {
     return <Callout tone="warning" text={t(state === 'ready' ? 'noCourier' : 'noCourierYet')} />;
   if (!provider) return <Callout tone="neutral" icon="search" text={t('findingCourier')} />;
   if (!dropoff || !isOwnDelivery(order))
-    return <Row icon="moped" title={provider.name} detail={`${t('courier')} · ${provider.plate}`} />;
+    return (
+      <Row icon="moped" title={provider.name} detail={`${t('courier')} · ${provider.plate}`} />
+    );
   return (
     <Row
       icon="navigation"
@@ -56,7 +74,13 @@ export function OrderCard({ order }: Props): ReactElement {
         left={<ServiceMark type={order.type} />}
         title={order.customer?.name ?? common('customer')}
         detail={`${format.time(order.createdAt)} · ${format.distance(order.distanceKm)}`}
-        right={<Badge tone={isNew ? 'warning' : 'info'} label={isNew ? t('newOrder') : common(order.state)} style={tw`self-center`} />}
+        right={
+          <Badge
+            tone={isNew ? 'warning' : 'info'}
+            label={isNew ? t('newOrder') : common(order.state)}
+            style={tw`self-center`}
+          />
+        }
         style={tw`py-0`}
       />
       {order.items.map((item, index) => (

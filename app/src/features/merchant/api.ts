@@ -15,6 +15,8 @@ export const {
     editItem: write(build, routes.editCatalogItem, { invalidatesTags: ['Catalogue'] }),
     deleteItem: write(build, routes.deleteCatalogItem, { invalidatesTags: ['Catalogue'] }),
     stepShopOrder: write(build, routes.stepOrder, { onQueryStarted: applyOrderReply }),
-    rejectShopOrder: write(build, routes.declineOrder, { invalidatesTags: ['Order', 'OrderHistory'] }),
+    rejectShopOrder: write(build, routes.declineOrder, {
+      invalidatesTags: ['Order', 'OrderHistory'],
+    }),
   }),
 });

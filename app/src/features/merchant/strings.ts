@@ -25,7 +25,8 @@ export const useStrings = defineStrings({
     rejectMessage: 'The customer is not charged, and the items go back into stock.',
     markReady: 'Ready',
     deliverMyself: 'Deliver it myself',
-    deliverMessage: 'You take it to {address} and earn the {amount} delivery fee too. It can then no longer be cancelled.',
+    deliverMessage:
+      'You take it to {address} and earn the {amount} delivery fee too. It can then no longer be cancelled.',
     complete: 'Complete delivery',
     catalogue: 'Catalogue',
     addItem: 'Add item',
@@ -70,7 +71,8 @@ export const useStrings = defineStrings({
     rejectMessage: 'Khách không bị tính tiền, các món được trả lại kho.',
     markReady: 'Đã chuẩn bị xong',
     deliverMyself: 'Tôi tự giao',
-    deliverMessage: 'Bạn giao đến {address} và nhận thêm {amount} phí giao hàng. Sau đó không thể hủy đơn.',
+    deliverMessage:
+      'Bạn giao đến {address} và nhận thêm {amount} phí giao hàng. Sau đó không thể hủy đơn.',
     complete: 'Đã giao xong',
     catalogue: 'Danh mục',
     addItem: 'Thêm món',

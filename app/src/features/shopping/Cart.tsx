@@ -5,7 +5,21 @@ import { useStack } from '../../shared/routes';
 import { SERVICE_ICONS } from '../../shared/services';
 import { useAppDispatch } from '../../shared/store';
 import { tw } from '../../shared/theme';
-import { Badge, Button, Callout, Card, Empty, Fact, IconButton, Page, Photo, Row, ServiceMark, Stepper, Text } from '../../shared/ui';
+import {
+  Badge,
+  Button,
+  Callout,
+  Card,
+  Empty,
+  Fact,
+  IconButton,
+  Page,
+  Photo,
+  Row,
+  ServiceMark,
+  Stepper,
+  Text,
+} from '../../shared/ui';
 import { quantityChosen, type CartShop } from './cart-slice';
 import { useStrings } from './strings';
 import { mostOf, useCurrentCart, type CartLine } from './use-cart';
@@ -20,16 +34,32 @@ function Line({ shop, line }: { shop: CartShop; line: CartLine }): ReactElement 
   return (
     <Card style={tw`gap-2 p-3`}>
       <View style={tw`flex-row gap-3`}>
-        <Photo url={item.photoUrl} label={name} icon={SERVICE_ICONS[shop.type]} style={tw`h-16 w-16`} />
+        <Photo
+          url={item.photoUrl}
+          label={name}
+          icon={SERVICE_ICONS[shop.type]}
+          style={tw`h-16 w-16`}
+        />
         <View style={tw`flex-1 gap-0.5`}>
           <Text variant="cardTitle">{name}</Text>
           <Text color="muted">{format.money(item.priceVnd)}</Text>
           {problem && <Badge tone="danger" label={t(problem, { count: mostOf(item) })} />}
         </View>
-        <IconButton icon="trash-2" color="muted" label={t('removeItem', { name })} onPress={() => choose(0)} />
+        <IconButton
+          icon="trash-2"
+          color="muted"
+          label={t('removeItem', { name })}
+          onPress={() => choose(0)}
+        />
       </View>
       <View style={tw`flex-row flex-wrap items-center justify-between`}>
-        <Stepper name={name} value={qty} min={0} max={problem ? 0 : mostOf(item)} onChange={choose} />
+        <Stepper
+          name={name}
+          value={qty}
+          min={0}
+          max={problem ? 0 : mostOf(item)}
+          onChange={choose}
+        />
         <Text variant="cardTitle" color="price">
           {format.money(item.priceVnd * qty)}
         </Text>
@@ -54,9 +84,16 @@ export function Cart(): ReactElement {
   const needsFixing = lines.some((line) => line.problem);
   const footer = (
     <>
-      {(closed || needsFixing) && <Callout tone="warning" text={t(closed ? 'closed' : 'fixCart')} />}
+      {(closed || needsFixing) && (
+        <Callout tone="warning" text={t(closed ? 'closed' : 'fixCart')} />
+      )}
       <Fact strong label={t('itemsTotal')} value={format.money(itemsTotalVnd)} />
-      <Button needsConnection label={t('toCheckout')} disabled={closed || needsFixing} onPress={() => stack.navigate('Checkout')} />
+      <Button
+        needsConnection
+        label={t('toCheckout')}
+        disabled={closed || needsFixing}
+        onPress={() => stack.navigate('Checkout')}
+      />
     </>
   );
   return (

@@ -25,7 +25,10 @@ function Bill({ price, dropoff }: CheckoutState): ReactElement {
       <Divider />
       <Fact label={t('itemsTotal')} value={money(price?.itemsTotalVnd ?? itemsTotalVnd)} />
       {price ? (
-        <Fact label={t('deliveryFeeFor', { distance: distance(price.distanceKm) })} value={money(price.deliveryFeeVnd)} />
+        <Fact
+          label={t('deliveryFeeFor', { distance: distance(price.distanceKm) })}
+          value={money(price.deliveryFeeVnd)}
+        />
       ) : (
         <Fact label={t('deliveryFee')} value={dropoff ? '…' : t('needsAddress')} />
       )}
@@ -40,8 +43,12 @@ function Failure({ failure, remedy, requote }: CheckoutState): ReactElement | nu
   if (!failure) return null;
   return (
     <Callout tone="danger" text={failure}>
-      {remedy === 'editCart' && <Button compact variant="outline" label={t('editCart')} onPress={stack.goBack} />}
-      {remedy === 'retry' && <Button compact variant="outline" label={common('retry')} onPress={requote} />}
+      {remedy === 'editCart' && (
+        <Button compact variant="outline" label={t('editCart')} onPress={stack.goBack} />
+      )}
+      {remedy === 'retry' && (
+        <Button compact variant="outline" label={common('retry')} onPress={requote} />
+      )}
     </Callout>
   );
 }
@@ -58,7 +65,13 @@ function OrderForm({ shop }: { shop: CartShop }): ReactElement {
     <>
       <Failure {...checkout} />
       <Fact strong label={common('total')} value={price ? money(price.totalVnd) : '…'} />
-      <Button needsConnection label={t('placeOrder')} busy={checkout.placing} disabled={!place} onPress={() => place?.()} />
+      <Button
+        needsConnection
+        label={t('placeOrder')}
+        busy={checkout.placing}
+        disabled={!place}
+        onPress={() => place?.()}
+      />
     </>
   );
   return (

@@ -9,7 +9,16 @@ import { useParams } from '../../shared/routes';
 import { SERVICE_ICONS } from '../../shared/services';
 import { useAppDispatch } from '../../shared/store';
 import { gradients, tw } from '../../shared/theme';
-import { Callout, ConfirmDialog, List, Page, Rating, SearchBox, showToast, Text } from '../../shared/ui';
+import {
+  Callout,
+  ConfirmDialog,
+  List,
+  Page,
+  Rating,
+  SearchBox,
+  showToast,
+  Text,
+} from '../../shared/ui';
 import { cartSlice, quantityChosen } from './cart-slice';
 import { MenuItem } from './MenuItem';
 import { CartBar, Cell } from './parts';

@@ -7,7 +7,18 @@ import { useCommon, useFormat } from '../../shared/i18n';
 import { useParams, useStack } from '../../shared/routes';
 import { SERVICE_ICONS } from '../../shared/services';
 import { gradients, tw } from '../../shared/theme';
-import { Badge, Callout, Card, List, Page, Photo, Rating, SearchBox, Text, useDebounced } from '../../shared/ui';
+import {
+  Badge,
+  Callout,
+  Card,
+  List,
+  Page,
+  Photo,
+  Rating,
+  SearchBox,
+  Text,
+  useDebounced,
+} from '../../shared/ui';
 import { cartSlice } from './cart-slice';
 import { CartBar, Cell } from './parts';
 import { useStrings } from './strings';
@@ -55,7 +66,13 @@ export function MerchantList(): ReactElement {
       gradient={gradients[type]}
       scroll={false}
       header={
-        <SearchBox onDark label={t('searchShops')} maxLength={TEXT_LIMITS.name} value={typed} onChangeText={setTyped} />
+        <SearchBox
+          onDark
+          label={t('searchShops')}
+          maxLength={TEXT_LIMITS.name}
+          value={typed}
+          onChangeText={setTyped}
+        />
       }
       footer={cart.shop && <CartBar />}
     >
@@ -71,7 +88,11 @@ export function MerchantList(): ReactElement {
         empty={
           q
             ? { icon: 'search', title: t('noMatch'), hint: t('noMatchHint') }
-            : { icon: SERVICE_ICONS[type], title: t('noShops'), hint: t('noShopsHint', { km: MAX_DELIVERY_KM }) }
+            : {
+                icon: SERVICE_ICONS[type],
+                title: t('noShops'),
+                hint: t('noShopsHint', { km: MAX_DELIVERY_KM }),
+              }
         }
       />
     </Page>

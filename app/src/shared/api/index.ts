@@ -19,5 +19,9 @@ export {
   useOrderQuery,
   type WithOrders,
 } from './orders';
-export { useMenuQuery, useMerchantSearchInfiniteQuery, useMerchantsInfiniteQuery } from './merchants';
+export {
+  useMenuQuery,
+  useMerchantSearchInfiniteQuery,
+  useMerchantsInfiniteQuery,
+} from './merchants';
 export { SERVER_URL } from './server-url';

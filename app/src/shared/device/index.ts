@@ -2,3 +2,4 @@ export { connectionChanged, connectionSlice, useIsOffline, watchNetwork } from '
 export * from './foreground';
 export * from './ids';
 export * from './location';
+export { mapsLink } from './maps-link';

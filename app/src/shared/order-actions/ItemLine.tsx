@@ -6,7 +6,11 @@ import { tw } from '../theme';
 import { Text } from '../ui';
 
 /** One line of a basket. A long name wraps, and the amount stays whole. */
-export function ItemLine({ name, qty, unitPriceVnd }: Omit<OrderItem, 'catalogItemId'>): ReactElement {
+export function ItemLine({
+  name,
+  qty,
+  unitPriceVnd,
+}: Omit<OrderItem, 'catalogItemId'>): ReactElement {
   const { money } = useFormat();
   return (
     <View style={tw`flex-row gap-4`}>

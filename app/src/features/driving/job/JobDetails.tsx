@@ -9,7 +9,7 @@ import { tw } from '../../../shared/theme';
 import { Avatar, Button, Callout, Divider, Text, useShowError } from '../../../shared/ui';
 import { ParcelRow, Payment, Stop } from '../facts';
 import { useStrings } from '../strings';
-import { mapsLink } from './maps-link';
+import { mapsLink } from '../../../shared/device';
 import { nextStopOf } from './stages';
 
 function NavigateButton({ to }: { to: Point }): ReactElement {
