@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { accountRoutes } from './accounts';
 import { addressRoutes } from './addresses';
+import { bookingRoutes } from './bookings';
 import { contactRoutes } from './contact';
 import { deletionRoutes } from './deletion';
 import { directionRoutes } from './directions';
 import { dispatchRoutes } from './dispatch';
+import { earningsRoutes } from './earnings';
 import { orderRoutes } from './orders';
 import { reviewRoutes } from './review-queue';
 import { route } from './route';
@@ -39,6 +41,8 @@ export const routes = {
   ...orderRoutes,
   ...dispatchRoutes,
   ...shopRoutes,
+  ...bookingRoutes,
+  ...earningsRoutes,
   ...contactRoutes,
   ...deletionRoutes,
   ...reviewRoutes,

@@ -57,6 +57,60 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "bookings_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"type" text NOT NULL,
+	"state" text NOT NULL,
+	"customer_id" uuid,
+	"business_id" uuid,
+	"offering_id" uuid,
+	"slot_ids" uuid[],
+	"title" text DEFAULT '' NOT NULL,
+	"price_vnd" bigint NOT NULL,
+	"unit" text NOT NULL,
+	"units" double precision NOT NULL,
+	"qty" integer NOT NULL,
+	"total_vnd" bigint NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"address" jsonb,
+	"note" text DEFAULT '' NOT NULL,
+	"cancelled_by" text,
+	"cancel_reason" text,
+	"request_hash" text,
+	"due_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone,
+	CONSTRAINT "bookings_end_with_their_state" CHECK (("bookings"."ended_at" is null) = ("bookings"."state" in ('requested', 'confirmed')))
+);
+--> statement-breakpoint
+CREATE TABLE "offerings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "offerings_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"business_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"price_vnd" bigint NOT NULL,
+	"unit" text NOT NULL,
+	"description" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "slots" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"offering_id" uuid NOT NULL,
+	"business_id" uuid NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"date" date,
+	"capacity" integer NOT NULL,
+	"booked" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "slots_one_a_date" UNIQUE("offering_id","date"),
+	CONSTRAINT "slots_never_overbooked" CHECK ("slots"."booked" between 0 and "slots"."capacity")
+);
+--> statement-breakpoint
 CREATE TABLE "call_mappings" (
 	"caller_id" uuid NOT NULL,
 	"pool_number" text NOT NULL,
@@ -279,6 +333,11 @@ CREATE TABLE "wallets" (
 --> statement-breakpoint
 ALTER TABLE "providers" ADD CONSTRAINT "providers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_business_id_users_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offerings" ADD CONSTRAINT "offerings_business_id_users_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_offering_id_offerings_id_fk" FOREIGN KEY ("offering_id") REFERENCES "public"."offerings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_business_id_users_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_mappings" ADD CONSTRAINT "call_mappings_caller_id_users_id_fk" FOREIGN KEY ("caller_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_mappings" ADD CONSTRAINT "call_mappings_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -310,6 +369,14 @@ CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used
 CREATE INDEX "sign_in_codes_phone_index" ON "sign_in_codes" USING btree ("phone");--> statement-breakpoint
 CREATE INDEX "users_without_profile" ON "users" USING btree ("created_at") WHERE "users"."role" is null;--> statement-breakpoint
 CREATE INDEX "users_suspended" ON "users" USING btree ("seq") WHERE "users"."status" = 'suspended';--> statement-breakpoint
+CREATE INDEX "bookings_customer_id_seq_index" ON "bookings" USING btree ("customer_id","seq");--> statement-breakpoint
+CREATE INDEX "bookings_business_id_seq_index" ON "bookings" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "bookings_unfinished_by_business" ON "bookings" USING btree ("business_id","seq") WHERE "bookings"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "bookings_earned" ON "bookings" USING btree ("business_id","ended_at") WHERE "bookings"."state" = 'completed';--> statement-breakpoint
+CREATE INDEX "bookings_due" ON "bookings" USING btree ("due_at") WHERE "bookings"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "offerings_business_id_seq_index" ON "offerings" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "slots_offering_id_end_index" ON "slots" USING btree ("offering_id","end");--> statement-breakpoint
+CREATE INDEX "slots_business_id_index" ON "slots" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "call_mappings_order_id_index" ON "call_mappings" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "chat_messages_order_id_seq_index" ON "chat_messages" USING btree ("order_id","seq");--> statement-breakpoint
 CREATE INDEX "chat_messages_sender_id_index" ON "chat_messages" USING btree ("sender_id");--> statement-breakpoint
@@ -328,6 +395,8 @@ CREATE INDEX "orders_active_by_customer" ON "orders" USING btree ("customer_id")
 CREATE INDEX "orders_active_by_provider" ON "orders" USING btree ("provider_id") WHERE "orders"."ended_at" is null and "orders"."provider_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_active_by_merchant" ON "orders" USING btree ("merchant_id") WHERE "orders"."ended_at" is null and "orders"."merchant_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_recipient" ON "orders" USING btree ("recipient_phone") WHERE "orders"."recipient_phone" is not null;--> statement-breakpoint
+CREATE INDEX "orders_earned_by_provider" ON "orders" USING btree ("provider_id","ended_at") WHERE "orders"."state" = 'completed';--> statement-breakpoint
+CREATE INDEX "orders_earned_by_merchant" ON "orders" USING btree ("merchant_id","ended_at") WHERE "orders"."state" = 'completed' and "orders"."merchant_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_unaccepted" ON "orders" USING btree ("accept_by") WHERE "orders"."accept_by" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_one_ride_per_customer" ON "orders" USING btree ("customer_id") WHERE "orders"."ended_at" is null and "orders"."type" in ('ride', 'private_driver') and not "orders"."customer_released";--> statement-breakpoint
 CREATE INDEX "photos_user_id_index" ON "photos" USING btree ("user_id");--> statement-breakpoint

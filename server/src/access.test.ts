@@ -4,6 +4,7 @@ import { clientEvents, ROLES, routes } from '@multiservice/domain';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import {
   addItem,
+  addOffering,
   BANK_ACCOUNT,
   basketOf,
   FIVE_KM_NORTH,
@@ -13,6 +14,7 @@ import {
   openWorld,
   outcomeOf,
   placeBasket,
+  requestFor,
   rowsOf,
 } from './testing';
 
@@ -59,6 +61,9 @@ const order =
   () => ({ orderId: ids.order, ...fields });
 const TRIP = { type: 'ride', pickup: MARKET, dropoff: FIVE_KM_NORTH };
 const { lat, lng } = MARKET;
+const BOOKERS = ['customer', 'business'];
+const TOUR = { type: 'travel', title: 'Tour', priceVnd: 1000, unit: 'trip' };
+const SLOT = { start: '2027-04-01T01:00:00Z', end: '2027-04-01T02:00:00Z', capacity: 1 };
 const reason = 'Why';
 
 /** The outcome for each caller, and their arguments. Rows run in this order, on one scene. */
@@ -106,6 +111,28 @@ const ROUTES = {
   createCatalogItem: [roles(['merchant']), fresh({ name: 'Bún', priceVnd: 1000 })],
   editCatalogItem: [owners(['merchant']), () => ({ itemId: ids.item, priceVnd: 2000 })],
   deleteCatalogItem: [roles(['merchant']), () => ({ itemId: ids.item })],
+
+  offerings: [MEMBERS],
+  offering: [MEMBERS, () => ({ offeringId: ids.offering })],
+  ownOfferings: [roles(['business'])],
+  createOffering: [roles(['business']), fresh(TOUR)],
+  editOffering: [owners(['business']), () => ({ ...TOUR, offeringId: ids.offering })],
+  deleteOffering: [
+    { ...roles(['business']), business: 'has_bookings' },
+    () => ({ offeringId: ids.offering }),
+  ],
+  addSlots: [owners(['business']), () => ({ offeringId: ids.offering, slots: [fresh(SLOT)()] })],
+  resizeSlot: [owners(['business']), () => ({ slotId: ids.slot, capacity: 1 })],
+  deleteSlot: [{ ...roles(['business']), business: 'has_bookings' }, () => ({ slotId: ids.slot })],
+  createBooking: [
+    roles(['customer'], 'not_found'),
+    fresh({ offeringId: randomUUID(), startDate: '2027-03-02', qty: 1, totalVnd: 1 }),
+  ],
+  bookings: [roles(BOOKERS)],
+  booking: [owners(BOOKERS), () => ({ bookingId: ids.booking })],
+  stepBooking: [owners(['business']), () => ({ bookingId: ids.booking, state: 'declined' })],
+  cancelBooking: [owners(BOOKERS, 'booking_ended'), () => ({ bookingId: ids.booking })],
+  earnings: [roles(PROVIDERS)],
 
   quote: [MEMBERS, () => TRIP],
   createOrder: [
@@ -210,6 +237,10 @@ beforeAll(async () => {
     await customer.call(routes.requestTopUp, { id, amountVnd: 1000, reference: id });
   await customer.call(routes.savePlace, { ...MARKET, id: ids.place });
   const basket = basketOf(await addItem(merchant, { id: ids.item }));
+  const offering = await addOffering(people.business);
+  ids.offering = offering.id;
+  ids.slot = offering.slots[0].id;
+  ids.booking = (await people.customer.call(routes.createBooking, requestFor(offering))).id;
   await placeBasket(customer, basket, { id: ids.order, payMethod: 'wallet' });
   await world.drive(merchant, ids.order, 'ready');
   await world.drive(driver, ids.order, 'picked_up');

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { formatNumber } from '../money';
 import type { Language } from '../vocabulary';
 import { ACCOUNT_REFUSALS } from './accounts';
+import { BOOKING_REFUSALS } from './bookings';
 import { DELETION_REFUSALS } from './deletion';
 import { FIELD_MESSAGES } from './fields';
 import { GENERAL_REFUSALS } from './general';
@@ -18,6 +19,7 @@ export const REFUSALS = {
   ...WALLET_REFUSALS,
   ...SHOP_REFUSALS,
   ...ORDER_REFUSALS,
+  ...BOOKING_REFUSALS,
 };
 export type RefusalCode = keyof typeof REFUSALS;
 

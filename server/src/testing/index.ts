@@ -16,6 +16,7 @@ import { newDatabase } from './postgres';
 import { connect } from './sockets';
 import { newPhone, World, type Person } from './world';
 
+export * from './bookings';
 export * from './checks';
 export * from './places';
 export * from './postgres';

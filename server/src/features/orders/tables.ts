@@ -73,6 +73,7 @@ export const orders = pgTable(
   (table) => {
     const active = sql`${table.endedAt} is null`;
     const carried = sql`${table.providerId} is not null`;
+    const completed = sql`${table.state} = 'completed'`;
     const sold = sql`${table.merchantId} is not null`;
     return [
       index().on(table.customerId, table.seq),
@@ -88,6 +89,10 @@ export const orders = pgTable(
       index('orders_by_recipient')
         .on(table.recipientPhone)
         .where(sql`${table.recipientPhone} is not null`),
+      index('orders_earned_by_provider').on(table.providerId, table.endedAt).where(completed),
+      index('orders_earned_by_merchant')
+        .on(table.merchantId, table.endedAt)
+        .where(sql`${completed} and ${sold}`),
       index('orders_unaccepted')
         .on(table.acceptBy)
         .where(sql`${table.acceptBy} is not null`),

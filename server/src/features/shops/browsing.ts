@@ -1,6 +1,5 @@
 // What customers see: the open merchants, and one merchant's menu.
 import {
-  fold,
   isOneOf,
   kmBetween,
   MAX_DELIVERY_KM,
@@ -14,7 +13,7 @@ import {
   type ShopMenu,
 } from '@multiservice/domain';
 import { and, eq, gt, not, sql, type SQL } from 'drizzle-orm';
-import { folded } from '../../shared/database/folded';
+import { folded, wordStartsOf } from '../../shared/database/folded';
 import { pageBounds, toPage } from '../../shared/database/paging';
 import { arg, prepared } from '../../shared/database/prepared';
 import type { Reader } from '../../shared/server';
@@ -93,10 +92,6 @@ const toShop = (provider: ProviderRow, now: Date): Shop => ({
   ratingCount: provider.ratingCount,
   open: isOnline(provider, now),
 });
-
-/** Patterns for the start of a word. Only letters and digits reach them, so none needs escaping. */
-const wordStartsOf = (typed: string): string[] =>
-  (fold(typed).match(/[\p{L}\p{N}]+/gu) ?? []).map((word) => `[^a-z0-9]${word}`);
 
 export async function listOpenShops(
   { db, now }: Reader,
