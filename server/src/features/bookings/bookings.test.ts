@@ -107,6 +107,7 @@ test('what is booked cannot be deleted, and a receipt outlives its offering', as
   expect(await outcomeOf(business.call(routes.deleteOffering, { offeringId }))).toBe(
     'has_bookings',
   );
+  expect(await outcomeOf(customer.call(routes.requestDeletion))).toBe('deletion_blocked');
   await business.call(routes.stepBooking, { bookingId, state: 'declined' });
   await business.call(routes.deleteOffering, { offeringId });
   expect(await customer.call(routes.booking, { bookingId })).toMatchObject({

@@ -133,6 +133,7 @@ eraseColumns(bookings, {
     customer: ({ id }) => eq(bookings.customerId, id),
     business: ({ id }) => eq(bookings.businessId, id),
   },
+  download: { skipColumns: ['requestHash'] },
   columns: {
     id: 'keep',
     seq: 'keep',

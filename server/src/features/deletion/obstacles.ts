@@ -3,6 +3,7 @@ import { and, eq, isNull, ne, or, type SQL } from 'drizzle-orm';
 import { Refusal } from '../../shared/refusal';
 import type { Reader } from '../../shared/server';
 import { users, type UserRow } from '../accounts';
+import { unfinishedBookings } from '../bookings';
 import { orders } from '../orders';
 import { reviews } from '../review-queue';
 import { walletOf } from '../wallet';
@@ -10,13 +11,21 @@ import { walletOf } from '../wallet';
 export const isOrderOf = (userId: string): SQL =>
   or(eq(orders.customerId, userId), eq(orders.providerId, userId), eq(orders.merchantId, userId))!;
 
-export async function blockersOf({ db }: Reader, userId: string): Promise<DeletionBlocker[]> {
-  const active = await db
+export async function blockersOf(reader: Reader, userId: string): Promise<DeletionBlocker[]> {
+  const active = await reader.db
     .select({ id: orders.id, type: orders.type, createdAt: orders.createdAt })
     .from(orders)
     .where(and(isOrderOf(userId), isNull(orders.endedAt)))
     .orderBy(orders.seq);
-  return active.map((row) => ({ ...row, kind: 'order', createdAt: row.createdAt.toISOString() }));
+  const blockers = (
+    kind: DeletionBlocker['kind'],
+    rows: (Pick<DeletionBlocker, 'id' | 'type'> & { createdAt: Date })[],
+  ): DeletionBlocker[] =>
+    rows.map(({ id, type, createdAt }) => ({ kind, id, type, createdAt: createdAt.toISOString() }));
+  return [
+    ...blockers('order', active),
+    ...blockers('booking', await unfinishedBookings(reader, userId)),
+  ];
 }
 
 export function refuseIfBlocked(blockers: DeletionBlocker[]): void {
