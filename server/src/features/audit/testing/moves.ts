@@ -26,7 +26,7 @@ type Move = (scene: Scene) => Promise<string | undefined>;
 const ITEM_VND = 45_001;
 const PASS_VND = 20_000;
 /** For 5.2 km: by car4, or for a shop order by bike. */
-const FARES = {
+const FARES: Record<string, number> = {
   ride: 54_000,
   private_driver: 138_000,
   goods: 72_000,
@@ -99,7 +99,8 @@ const decide: Move = async ({ admin, books, random }) => {
   const item = random.pick((await admin.call(routes.reviewQueue)).items);
   if (!item) return undefined;
   const approves = random.chance(item.kind === 'topup' ? 0.8 : 0.5);
-  await admin.call(approves ? routes.approve : routes.reject, { itemId: item.id, reason: 'No' });
+  const decision = { itemId: item.id, reason: 'No' };
+  await admin.call(approves ? routes.approve : routes.reject, decision);
   const deal = books.deals.find(({ id }) => id === item.report?.order.id);
   if (deal && approves) books.uphold(deal);
   else if (deal && !deal.endedAt) books.end(deal, 'completed');
@@ -151,7 +152,7 @@ const book: Move = async ({ world, books, random }) => {
     : undefined;
   const qty = 1 + random.below(2);
   const itemsTotal = merchant ? qty * ITEM_VND : 0;
-  const [id, total, byWallet] = [randomUUID(), FARES[type] + itemsTotal, random.chance(0.8)];
+  const [id, total, byWallet] = [randomUUID(), FARES[type]! + itemsTotal, random.chance(0.8)];
   const request = {
     ...{
       id,
