@@ -7,9 +7,9 @@ import { Icon, Tap, Text } from '../../shared/ui';
 import { useStrings } from './strings';
 import { useCurrentCart } from './use-cart';
 
-/** One cell of a list in two columns, with its half of the gap between them. */
+/** One cell of a list in two columns, with its share of the gaps around it. */
 export const Cell = (props: { index: number; children: ReactNode }): ReactElement => (
-  <View style={tw`grow ${props.index % 2 ? 'pl-1.5' : 'pr-1.5'}`}>{props.children}</View>
+  <View style={tw`grow pb-3 ${props.index % 2 ? 'pl-1.5' : 'pr-1.5'}`}>{props.children}</View>
 );
 
 export function CartBar(): ReactElement {

@@ -61,7 +61,8 @@ export function List<Item>(props: Props<Item>): ReactElement {
       data={rows}
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={byId}
-      ItemSeparatorComponent={Gap}
+      // In a grid the last cell would get no gap and outgrow its neighbour, so cells pad themselves.
+      ItemSeparatorComponent={rest.numColumns ? undefined : Gap}
       ListHeaderComponent={header && <View style={tw`gap-3 pb-3`}>{header}</View>}
       ListEmptyComponent={currentData ? <Empty {...empty} /> : <Pending query={query} />}
       ListFooterComponent={hasNextPage ? more : null}
