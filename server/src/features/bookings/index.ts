@@ -14,12 +14,12 @@ import {
   listOwnOfferings,
   resizeSlot,
 } from './offerings';
-import { cancelBooking, lockBooking, stepBooking } from './progress';
+import { cancelBooking, dropBooking, lockBooking, stepBooking } from './progress';
 import { listBookings, ownBooking, unfinishedBookings } from './queries';
 import { requestBooking } from './requesting';
 import { bookings } from './tables';
 
-export { bookings, unfinishedBookings };
+export { bookings, dropBooking, lockBooking, unfinishedBookings };
 
 function handleOfferings(server: Server): void {
   const { http } = server;

@@ -114,3 +114,9 @@ export async function cancelBooking(
     userId,
   );
 }
+
+/** Cancels a booking that neither side can cancel, because one of them is gone. */
+export async function dropBooking(tx: Tx, bookingId: string): Promise<void> {
+  const { booking } = await lockBooking(tx, bookingId);
+  if (!booking.endedAt) await changeBooking(tx, booking, { state: 'cancelled' });
+}

@@ -133,7 +133,7 @@ eraseColumns(bookings, {
     customer: ({ id }) => eq(bookings.customerId, id),
     business: ({ id }) => eq(bookings.businessId, id),
   },
-  download: { skipColumns: ['requestHash'] },
+  download: { skipColumns: ['requestHash'], alsoColumns: ['title'] },
   columns: {
     id: 'keep',
     seq: 'keep',

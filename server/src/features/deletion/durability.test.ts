@@ -5,12 +5,14 @@ import { routes } from '@multiservice/domain';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import {
+  addOffering,
   BANK_ACCOUNT,
   expectCleanAudit,
   MARKET,
   newTestDatabase,
   outcomeOf,
   queryOnce,
+  requestFor,
   startRide,
   startWorld,
   testOnPostgres,
@@ -65,10 +67,14 @@ testOnPostgres('a backup from the middle of a ride does not bring its customer b
   const payout = { ...BANK_ACCOUNT, id: randomUUID(), amountVnd: 6000, accountName: 'ZZHOLDER' };
   await customer.call(routes.withdraw, payout);
   await driver.call(routes.reportOrder, { orderId, id: randomUUID(), reason: 'Zzreport' });
+  const business = await world.onlineProvider('business');
+  const offering = await addOffering(business);
+  const { id: bookingId } = await customer.call(routes.createBooking, requestFor(offering));
   const markers = [customer.user.name, customer.user.phone, 'ZZREF', 'ZZHOLDER', 'Zzreport'];
   const backup = await dumpOf(world);
   expect(foundIn(backup, markers)).toEqual(markers);
 
+  await customer.call(routes.cancelBooking, { bookingId });
   await world.decide(driver, 'report', 'The ride went ahead');
   for (const kind of ['topup', 'payout']) await world.decide(customer, kind);
   const { receiptCode } = await askToLeave(world, customer);
@@ -81,6 +87,8 @@ testOnPostgres('a backup from the middle of a ride does not bring its customer b
   expect((await after.call(routes.deletionReceipt, { receiptCode })).status).toBe('erased');
   expect(await after.stateOf(after.host(driver), orderId)).toBe('cancelled');
   expect((await (await after.admin()).call(routes.reviewQueue)).items).toEqual([]);
+  const { slots } = await after.host(business).call(routes.offering, { offeringId: offering.id });
+  expect(slots[0].booked).toBe(0);
   await expectCleanAudit(after);
   expect(await replayErasures(after.server)).toBe(0);
 });

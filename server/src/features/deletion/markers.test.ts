@@ -19,10 +19,19 @@ const markersOf = ({ wrote, mentions }: Marked) => [...new Set([...wrote, ...men
 async function recordsOf(person: Person) {
   const all = { limit: 100 };
   const orders = (await person.call(routes.orders, all)).items;
+  const books = ['customer', 'business'].includes(person.user.role);
+  const bookings = books ? (await person.call(routes.bookings, all)).items : [];
   return {
     me: await person.call(routes.me),
     wallet: await person.call(routes.wallet),
     ledger: await person.call(routes.walletEntries, all),
+    earnings: person.user.provider && (await person.call(routes.earnings)),
+    bookings: bookings.map(({ id, state, totalVnd, startDate }) => [
+      id,
+      state,
+      totalVnd,
+      startDate,
+    ]),
     receipts: orders.map(({ id, state, totalVnd, distanceKm, rating, endedAt, items }) => [
       ...[id, state, totalVnd, distanceKm, rating, endedAt],
       ...items.map(({ unitPriceVnd, qty }) => [unitPriceVnd, qty]),
@@ -81,7 +90,7 @@ testOnPostgres.each(ROLES)(
     expect(await expectCleanAudit(world)).toEqual(totals);
 
     // No row may lead from the erased account to an order or a booking.
-    const work = [...ids.orderId, ...(ids.bookingId ?? [])];
+    const work = [...ids.orderId, ...ids.bookingId];
     const ownRows = dump.split('\n').filter((line) => line.includes(leaver.user.id));
     const reportIds = (await rowsOf(world, 'select id from reports')).map(({ id }) => id);
     expect(foundIn(ownRows, [...work, ...reportIds])).toEqual([]);
@@ -104,10 +113,11 @@ testOnPostgres("a download holds none of other people's own data", async () => {
       `select text from chat_messages where sender_id <> '${person.user.id}'`,
     );
     const foreign = others.flatMap((other) => [other.user.id, ...other.wrote]);
-    // What a shop publishes is on its customers' receipts, and a sender named the recipient.
+    // What providers publish is on their customers' receipts, and a sender named the recipient.
     const known = foundIn(
       [
         await person.call(routes.menu, { merchantId: people.merchant.user.id }),
+        (await person.call(routes.offerings)).items.map(({ title }) => title),
         download.orders?.rows.map((row) => row.recipientPhone),
       ],
       foreign,

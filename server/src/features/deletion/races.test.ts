@@ -4,10 +4,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { routes } from '@multiservice/domain';
 import { expect } from 'vitest';
 import {
+  addOffering,
   anotherAdmin,
   expectCleanAudit,
   MARKET,
   outcomeOf,
+  requestFor,
   rowsOf,
   startWorld,
   testOnPostgres,
@@ -61,6 +63,26 @@ testOnPostgres('of a request and an order, exactly one succeeds', SLOW, async ()
     else await customer.call(routes.cancelOrder, { orderId });
   }
   await expectCleanAudit(world);
+});
+
+testOnPostgres("of a booking and either side's request, exactly one succeeds", SLOW, async () => {
+  const { world, other } = await twoServers();
+  const [customer, business] = [await world.customer(), await world.onlineProvider('business')];
+  const offering = await addOffering(business);
+  for (let round = 0; round < ROUNDS; round++) {
+    const [leaver, refusal] =
+      round % 2 ? [customer, 'account_deletion_pending'] : [business, 'business_closed'];
+    const request = requestFor(offering);
+    await business.call(routes.setOnline, { online: true });
+    const outcome = await race(
+      round,
+      () => leaver.call(routes.requestDeletion),
+      () => other.host(customer).call(routes.createBooking, request),
+    );
+    expect([`ok,${refusal}`, 'deletion_blocked,ok']).toContain(outcome);
+    if (outcome.startsWith('ok')) await leaver.call(routes.keepAccount);
+    else await customer.call(routes.cancelBooking, { bookingId: request.id });
+  }
 });
 
 testOnPostgres("of a driver's request and their accept, exactly one succeeds", SLOW, async () => {
@@ -122,7 +144,7 @@ testOnPostgres('no message, upload or edit that races the approval survives it',
           call(routes.savePlace, { ...MARKET, id: randomUUID(), label: MARKER }),
           call(routes.saveProfile, { name: `${MARKER} again`, role: 'customer', language: 'en' }),
           // The erasure may close the socket before it answers.
-          device.ask('chat:send', message).catch(() => {}),
+          device.socket.connected ? device.ask('chat:send', message).catch(() => {}) : sleep(0),
         ].map(outcomeOf),
       ).then((outcomes) => {
         for (const outcome of outcomes.slice(0, 3)) expect(['ok', 'signed_out']).toContain(outcome);

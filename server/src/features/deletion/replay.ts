@@ -2,6 +2,7 @@
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Server, Tx } from '../../shared/server';
 import { changeStatus, lockUsers, users } from '../accounts';
+import { dropBooking } from '../bookings';
 import { endUnfulfilled, lockOrder, orders } from '../orders';
 import { reports } from '../reports';
 import { reviews } from '../review-queue';
@@ -11,12 +12,10 @@ import { syncJournal, type JournalEntry } from './journal';
 import { blockersOf, isOrderOf } from './obstacles';
 import { deletionRequests } from './tables';
 
-async function cancelUnfinished(tx: Tx, userId: string): Promise<void> {
-  for (const { id } of await blockersOf(tx, userId)) {
-    const order = await lockOrder(tx, id);
-    if (order && !order.endedAt)
-      await endUnfulfilled(tx, order, { state: 'cancelled', cancelledBy: 'system' });
-  }
+async function dropOrder(tx: Tx, orderId: string): Promise<void> {
+  const order = await lockOrder(tx, orderId);
+  if (order && !order.endedAt)
+    await endUnfulfilled(tx, order, { state: 'cancelled', cancelledBy: 'system' });
 }
 
 /** These were decided before the erasure, and the backup no longer says how. */
@@ -58,7 +57,8 @@ async function eraseAgain(tx: Tx, entry: JournalEntry): Promise<boolean> {
   const [user] = await lockUsers(tx, [entry.userId]);
   if (!user || user.erasedAt) return false;
   await changeStatus(tx, user.id, 'deletion_pending');
-  await cancelUnfinished(tx, user.id);
+  for (const { kind, id } of await blockersOf(tx, user.id))
+    await (kind === 'order' ? dropOrder : dropBooking)(tx, id);
   await dropOpenMatters(tx, user.id);
   await recordRequest(tx, entry);
   await eraseUser(tx, user);

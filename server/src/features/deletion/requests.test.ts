@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, routes, SEARCH_MS } from '@multiservice/domain';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import {
+  addOffering,
+  requestFor,
   anotherAdmin,
   BANK_ACCOUNT,
   openWorld,
@@ -56,6 +58,19 @@ describe('asking', () => {
     await driver.call(routes.stepOrder, { orderId: id, state: 'completed' });
     await ask(driver);
     expect(await driver.call(routes.me)).toMatchObject({ provider: { online: false } });
+  });
+
+  test('an unfinished booking blocks both its sides, and a pending business is unlisted', async () => {
+    const [customer, business] = [await world.customer(), await world.onlineProvider('business')];
+    const request = requestFor(await addOffering(business));
+    await customer.call(routes.createBooking, request);
+    for (const person of [customer, business])
+      await expect(ask(person)).rejects.toMatchObject({
+        details: { blockers: [{ kind: 'booking', id: request.id, type: 'housekeeping' }] },
+      });
+    await customer.call(routes.cancelBooking, { bookingId: request.id });
+    await ask(business);
+    expect((await customer.call(routes.offerings)).items).toEqual([]);
   });
 
   test('a search that has run out blocks nothing, though no sweep has ended it', async () => {

@@ -16,6 +16,7 @@ import { Refusal } from '../../shared/refusal';
 import { readableCode, sha256 } from '../../shared/secrets';
 import type { Reader, Tx } from '../../shared/server';
 import { callerAmong, changeStatus, lockCaller, lockUsers, users, type UserRow } from '../accounts';
+import { lockBooking } from '../bookings';
 import { expireOrder } from '../orders';
 import { openReview, reviews, withdrawReviews, type Review } from '../review-queue';
 import { blockersOf, isActiveAdmin, isLastAdmin, obstaclesOf, refuseIfBlocked } from './obstacles';
@@ -56,7 +57,8 @@ async function lockAsker(tx: Tx, { id, role }: Caller): Promise<UserRow> {
 
 /** Ends what has run out but no sweep has reached yet, which must not block the request. */
 async function endOverdue(tx: Tx, userId: string): Promise<void> {
-  for (const { id } of await blockersOf(tx, userId)) await expireOrder(tx, id);
+  for (const { kind, id } of await blockersOf(tx, userId))
+    await (kind === 'order' ? expireOrder : lockBooking)(tx, id);
 }
 
 async function openRequest(tx: Tx, user: UserRow, receiptHash: string): Promise<Date> {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { routes, SHOP_TYPES, TRIP_TYPES } from '@multiservice/domain';
+import { BOOKED_TYPES, routes, SHOP_TYPES, TRIP_TYPES, unitsOf } from '@multiservice/domain';
 import { expect } from 'vitest';
-import type { TestWorld } from '../../../testing';
+import { addOffering, requestFor, type TestWorld } from '../../../testing';
 import { MarkedTown, type Marked } from './marked-town';
 
 type People = Record<'customer' | 'driver' | 'merchant' | 'business' | 'neighbour', Marked>;
@@ -73,6 +73,30 @@ async function shop(world: TestWorld, town: MarkedTown, { customer, driver, merc
   }
 }
 
+async function book(town: MarkedTown, { customer, business }: People) {
+  for (const type of BOOKED_TYPES) {
+    const offering = await addOffering(business, {
+      id: town.note('offeringId'),
+      type,
+      unit: unitsOf(type)[0],
+      title: town.words(business),
+      description: town.words(business),
+    });
+    for (const [slot, canceller] of [null, customer, business].entries()) {
+      const { id: bookingId } = await customer.call(routes.createBooking, {
+        ...requestFor(offering, slot),
+        id: town.note('bookingId'),
+        address: town.point(2, customer),
+        note: town.words(customer),
+      });
+      await business.call(routes.stepBooking, { bookingId, state: 'confirmed' });
+      const reason = canceller && town.words(canceller, customer, business);
+      if (canceller) await canceller.call(routes.cancelBooking, { bookingId, reason });
+      else await business.call(routes.stepBooking, { bookingId, state: 'completed' });
+    }
+  }
+}
+
 /** Leaves nothing unfinished, so that any of these people can ask to be deleted. */
 export async function liveThroughEveryService(world: TestWorld) {
   const town = new MarkedTown(world);
@@ -85,6 +109,7 @@ export async function liveThroughEveryService(world: TestWorld) {
   };
   await takeTrips(world, town, people);
   await shop(world, town, people);
+  await book(town, people);
   const [lat, lng] = ['10.77259873', '106.69809873'].map((digits) =>
     Number(town.mark(digits, people.driver)),
   );
