@@ -20,6 +20,7 @@ import { installReports } from './features/reports';
 import { installReviewQueue } from './features/review-queue';
 import { installShops, shopfront } from './features/shops';
 import { installWallet } from './features/wallet';
+import { serveOpenApi } from './shared/http/openapi';
 import type { ServerOptions } from './shared/options';
 import { Refusal } from './shared/refusal';
 import { Server } from './shared/server';
@@ -38,6 +39,7 @@ export async function assemble(options: ServerOptions): Promise<Server & { mapDa
     await server.db.execute(sql`select`).catch(() => Promise.reject(new Refusal('unavailable')));
     return { ok: true as const, demo: options.demo };
   });
+  serveOpenApi(server.http.fastify);
   installAccounts(server);
   installAddresses(server, addresses);
   installDirections(server, roads);

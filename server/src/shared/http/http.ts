@@ -15,6 +15,7 @@ import type { Installation } from '../installation';
 import type { ServerOptions } from '../options';
 import type { RateRule } from '../rate-limits';
 import { parseInput, Refusal } from '../refusal';
+import { logRequests } from './request-log';
 import { serveWebApp, wantsWebApp } from './web-app';
 
 declare module 'fastify' {
@@ -74,6 +75,7 @@ export class Http {
       frameworkErrors: refuse,
     });
     this.fastify.decorateRequest('visitor');
+    logRequests(this.fastify, gate.log);
     this.fastify.setErrorHandler(refuse);
     this.fastify.setNotFoundHandler((request, reply) => {
       if (options.webDir && wantsWebApp(request)) return reply.sendFile('index.html');
