@@ -16,17 +16,22 @@ const CELLS_PER_DEGREE = 100;
 const CELLS_PER_ROW = 360 * CELLS_PER_DEGREE;
 /** A cell is at least this wide anywhere in Vietnam. */
 const CELL_M = 1000;
-/** Most searches end within the first radius, which reads a thirteenth of the cells. */
-const RADII_M = [CELL_M, OFFER_RADIUS_M];
+/** Where drivers are many, a search ends within the first radius and reads only a few of them. */
+const RADII_M = [400, 1500, OFFER_RADIUS_M];
 
 export const cellOf = ({ lat, lng }: LatLng): number =>
   Math.floor(lat * CELLS_PER_DEGREE) * CELLS_PER_ROW + Math.floor(lng * CELLS_PER_DEGREE);
 
-/** What to add to a cell's number to get each cell that a radius reaches. */
-function stepsWithin(radiusM: number): number[] {
-  const reach = radiusM / CELL_M;
-  const steps = Array.from({ length: 2 * reach + 1 }, (_, index) => index - reach);
-  return steps.flatMap((north) => steps.map((east) => north * CELLS_PER_ROW + east));
+/** The cells that a circle touches. */
+function cellsAround({ lat, lng }: LatLng, radiusM: number): number[] {
+  const reach = radiusM / CELL_M / CELLS_PER_DEGREE;
+  const first = cellOf({ lat: lat - reach, lng: lng - reach });
+  const last = cellOf({ lat: lat + reach, lng: lng + reach });
+  const width = (last - first) % CELLS_PER_ROW;
+  const cells = [];
+  for (let rowStart = first; rowStart <= last; rowStart += CELLS_PER_ROW)
+    for (let cell = rowStart; cell <= rowStart + width; cell++) cells.push(cell);
+  return cells;
 }
 
 // `d` is the order's dispatch, `pos` a driver's position and `p` their profile. Over 5 km the flat
@@ -36,6 +41,7 @@ const METRES = sql.raw(
 );
 
 // Being online implies an active account and today's pass: losing either ends `online_until`.
+// The last test is no `not exists`, which the planner may turn into a pass over all dispatches.
 const MAY_BE_OFFERED = sql`
   p.user_id = pos.driver_id
   and ${METRES} <= ${arg('radiusM')}
@@ -44,7 +50,7 @@ const MAY_BE_OFFERED = sql`
   and d.type = any(p.service_types)
   and coalesce(d.vehicle_class = p.vehicle_class, true)
   and pos.driver_id <> all(d.asked)
-  and not exists (select from dispatches busy where busy.driver_id = pos.driver_id)`;
+  and (select true from dispatches busy where busy.driver_id = pos.driver_id) is null`;
 
 const within = (radiusM: number, now: Date): object => ({
   radiusM,
@@ -73,13 +79,10 @@ const nearest = statement<Candidate>(sql`
 
 export type Search = Pick<Dispatch, 'lat' | 'lng' | 'type' | 'vehicleClass' | 'asked'>;
 
-const RINGS = RADII_M.map((radiusM) => ({ radiusM, steps: stepsWithin(radiusM) }));
-
 /** Locks the nearest driver who may be offered an order. Ties go to the longest idle. */
 export async function lockNearestDriver(tx: Tx, search: Search): Promise<Candidate | undefined> {
-  const centre = cellOf(search);
-  for (const { radiusM, steps } of RINGS) {
-    const cells = `{${steps.map((step) => centre + step).join()}}`;
+  for (const radiusM of RADII_M) {
+    const cells = `{${cellsAround(search, radiusM).join()}}`;
     const [driver] = await nearest(tx.db, { ...search, ...within(radiusM, tx.now), cells });
     if (driver) return driver;
   }
@@ -111,6 +114,12 @@ const matchable = statement<{ orderId: string }>(sql`
   ) driver
   where d.driver_id is null order by d.seq limit ${sql.raw(String(SWEEP_BATCH - 1))}`);
 
+/** What to add to any cell's number to get the cells within an offer's reach of it. */
+const MIDDLE_OF_A_CELL = { lat: 1.005, lng: 1.005 };
+const STEPS = cellsAround(MIDDLE_OF_A_CELL, OFFER_RADIUS_M).map(
+  (cell) => cell - cellOf(MIDDLE_OF_A_CELL),
+);
+
 /** Waiting orders that some driver could now be offered, oldest first. */
 export const matchableOrders = ({ db, now }: Reader): Promise<{ orderId: string }[]> =>
-  matchable(db, { steps: RINGS.at(-1)!.steps, ...within(OFFER_RADIUS_M, now) });
+  matchable(db, { steps: STEPS, ...within(OFFER_RADIUS_M, now) });
