@@ -1,8 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, type ReactElement } from 'react';
+import { api } from '../../shared/api';
 import { useServerEvent } from '../../shared/realtime';
 import { useStack } from '../../shared/routes';
 import { useUser } from '../../shared/session';
+import { useAppDispatch } from '../../shared/store';
 import { Page, Pending } from '../../shared/ui';
 import { useDeletionStandingQuery } from './api';
 import { Asking } from './Asking';
@@ -12,11 +14,15 @@ import { useStrings } from './strings';
 
 export function Deletion(): ReactElement {
   const t = useStrings();
+  const dispatch = useAppDispatch();
   const query = useDeletionStandingQuery();
   const { data: standing, refetch } = query;
   // What was in the way may end on another screen, or while this one is open.
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
-  useServerEvent('order:state', (order) => order.endedAt && void refetch());
+  useServerEvent(
+    'order:state',
+    (order) => order.endedAt && dispatch(api.util.invalidateTags(['Deletion'])),
+  );
   if (standing?.requestedAt)
     return <Awaiting standing={standing} requestedAt={standing.requestedAt} />;
   if (standing) return <Asking standing={standing} />;
