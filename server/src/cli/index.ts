@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { adminCommand } from './admin';
 import { auditCommand } from './audit';
 import { backupCommand, restoreCommand } from './backup';
+import { deletionCommand } from './deletion';
 import { demoCommand } from './demo';
 import { feesCommand } from './fees';
 import { mapCommand } from './map';
@@ -15,6 +16,7 @@ const program = new Command('multiservice')
   .addCommand(adminCommand)
   .addCommand(feesCommand)
   .addCommand(auditCommand)
+  .addCommand(deletionCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand)
   .addCommand(mapCommand)
