@@ -10,17 +10,15 @@ export const UPLOAD_LIMITS = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, 
 
 /** The uploaded picture as a new JPEG, which carries none of the original's metadata. */
 export async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  const original = await receiveFile(request).catch((error: { statusCode?: number }) => {
-    if (error.statusCode !== 413) return undefined;
+  const part = await request.file().catch(() => undefined);
+  const original = await part?.toBuffer().catch(() => undefined);
+  // `toBuffer` does not throw when the limit falls exactly between two chunks.
+  if (part?.file.truncated)
     throw new Refusal('photo_too_large', { megabytes: MAX_PHOTO_BYTES / 2 ** 20 });
-  });
   const jpeg = original && (await reencode(original).catch(() => undefined));
   if (!jpeg) throw Refusal.of('file', 'photo_unreadable');
   return jpeg;
 }
-
-const receiveFile = async (request: FastifyRequest): Promise<Buffer | undefined> =>
-  (await request.file())?.toBuffer();
 
 async function reencode(original: Buffer): Promise<Buffer | undefined> {
   const { default: sharp } = await import('sharp');
