@@ -284,6 +284,7 @@ function expectNothingOfTheOwners(name, received) {
     ids.place,
     ids.document,
     ids.toApprove,
+    ids.booking,
     customer.user.phone,
     driver.user.phone,
   ];
