@@ -33,8 +33,8 @@ export const eventually = <T>(check: () => T | Promise<T>) =>
   vi.waitFor(check, { timeout: 90_000, interval: 50 });
 
 /** Runs a program until it ends, or until the test does. */
-export function launch(program: string, args: string[], env: object = {}) {
-  const child = spawn(program, args, { env: { PATH: process.env.PATH, ...env } });
+export function launch(program: string, args: string[], env: object = {}, cwd?: string) {
+  const child = spawn(program, args, { cwd, env: { PATH: process.env.PATH, ...env } });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
   const ended = once(child, 'close').then(([code]) => ({ code, output }));
