@@ -22,7 +22,13 @@ export const fetchTrusting = (ca: Buffer) => async (url: string, init?: RequestI
   return new Promise<Response>((resolve, reject) =>
     request(url, options, (reply) =>
       buffer(reply).then(
-        (bytes) => resolve(new Response(bytes, { status: reply.statusCode })),
+        (bytes) =>
+          resolve(
+            new Response(bytes, {
+              status: reply.statusCode,
+              headers: reply.headers as Record<string, string>,
+            }),
+          ),
         reject,
       ),
     )
