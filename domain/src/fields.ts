@@ -1,7 +1,7 @@
 // The schemas of single values, shared by the app's forms and the server. An issue's message is a
 // key of the message catalogue, with its number after a colon: `explainIssue` makes it a sentence.
 import { z } from 'zod';
-import { readAmount, readPhone, readWeight } from './typed-input';
+import { readAmount, readPhone, readTime, readWeight } from './typed-input';
 
 z.config({
   customError: (issue) => {
@@ -59,6 +59,7 @@ export const id = z.guid().toLowerCase();
 export const instant = z.iso.datetime({ offset: true });
 export const calendarDate = z.iso.date();
 export const phone = z.string().max(60).transform(readWith(readPhone, 'phone_invalid'));
+export const timeOfDay = z.string().max(20).transform(readWith(readTime, 'time_invalid'));
 export const quantity = wholeNumber(1, MAX_QUANTITY);
 export const reason = requiredText(TEXT_LIMITS.note);
 

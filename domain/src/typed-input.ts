@@ -30,6 +30,12 @@ export function readWeight(typed: string): number | null {
   return match?.[1] ? Number(match[1].replace(',', '.')) : null;
 }
 
+/** `HH:mm` from `8`, `8:30`, `08.30`, `830` or `8h30`. */
+export function readTime(typed: string): string | null {
+  const match = /^([01]?\d|2[0-3])[:.hg]?([0-5]\d)?$/i.exec(typed.replace(/\s/g, ''));
+  return match && `${match[1]!.padStart(2, '0')}:${match[2] ?? '00'}`;
+}
+
 /** Lower case with no accents, for matching. Removing accents leaves `đ`, so it is folded too. */
 export const fold = (text: string): string =>
   text

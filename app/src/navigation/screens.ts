@@ -1,13 +1,17 @@
 import { ROLES, type Role } from '@multiservice/domain';
 import type { ComponentType } from 'react';
 import { Account, LanguageSync, SavedPlaces } from '../features/account';
+import { BusinessCalendar, Offerings, OfferingSlots } from '../features/business';
 import { Chat, OutboxSender } from '../features/chat';
 import { DriverWatch, ProviderHome, ProviderJob } from '../features/driving';
 import { Deletion, DeletionOpener, Goodbye } from '../features/deletion';
+import { Earnings } from '../features/earnings';
+import { History } from '../features/history';
 import { Home } from '../features/home';
 import { Catalogue, CatalogueItem, MerchantOrders } from '../features/merchant';
 import { EditProfile, ProfileSetup, SignIn, Waiting } from '../features/onboarding';
 import { Cart, Checkout, Menu, MerchantList } from '../features/shopping';
+import { BookingDetail, BusinessList, OfferingDetail } from '../features/service-booking';
 import { Tracking } from '../features/tracking';
 import { TripBooking } from '../features/trip-booking';
 import { AbandonRetry } from '../shared/ordering';
@@ -27,10 +31,14 @@ export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
   MerchantOrders,
   Catalogue,
   // Businesses
+  BusinessCalendar,
+  Offerings,
   // Admins
   ReviewQueue,
   AdminUsers,
   // Money and history
+  Earnings,
+  History,
   Wallet,
   // Everyone
   Waiting,
@@ -51,6 +59,10 @@ export const STACK_SCREENS: Partial<Record<keyof StackParams, ComponentType>> = 
   Checkout,
   CatalogueItem,
   // Bookings
+  BusinessList,
+  OfferingDetail,
+  BookingDetail,
+  OfferingSlots,
   // Money and history
   TopUp,
   Withdraw,

@@ -55,6 +55,7 @@ export type StackParams = {
 
   BusinessList: { type: BookedType };
   OfferingDetail: { offeringId: string };
+  OfferingSlots: { offeringId: string };
   BookingDetail: { bookingId: string };
 
   TopUp: undefined;

@@ -16,6 +16,7 @@ export const FIELD_MESSAGES = {
     'Enter whole dong, such as 50,000',
     'Vui lòng nhập số tiền chẵn đồng, ví dụ 50.000',
   ),
+  time_invalid: sentence('Enter a time, such as 08:30', 'Vui lòng nhập giờ, ví dụ 08:30'),
   weight_invalid: sentence(
     'Enter a weight from 0.1 to 30 kg',
     'Vui lòng nhập cân nặng từ 0,1 đến 30 kg',

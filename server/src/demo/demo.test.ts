@@ -7,7 +7,7 @@ import { startDemo } from '.';
 import { assemble } from '../assemble';
 import { addAdmin } from '../features/accounts';
 import { practiceOptions } from '../stand-in/practice';
-import { MARKET, newTestDatabase, START, testOnPostgres, World } from '../testing';
+import { MARKET, newTestDatabase, requestFor, START, testOnPostgres, World } from '../testing';
 
 const PATIENT = { timeout: 100_000, interval: 250 };
 
@@ -87,3 +87,19 @@ testOnPostgres('the fixed code never opens a database of real accounts', async (
     startDemo({ database, port: 0, drivers: false, mapDataDir: undefined }),
   ).rejects.toThrow('real accounts');
 });
+
+test(
+  'a simulated hotel has nights open, and confirms a stay by itself',
+  { timeout: 300_000 },
+  async () => {
+    const { customer } = await start(aFolder(), { drivers: false });
+    const room = await vi.waitUntil(async () => {
+      const [listed] = (await customer.call(routes.offerings, { type: 'hotel' })).items;
+      const offering = listed && (await customer.call(routes.offering, { offeringId: listed.id }));
+      return offering?.slots.length && offering;
+    }, PATIENT);
+    const { id: bookingId } = await customer.call(routes.createBooking, requestFor(room, 26, 2));
+    const stateOf = async () => (await customer.call(routes.booking, { bookingId })).state;
+    await expect.poll(stateOf, PATIENT).toBe('confirmed');
+  },
+);

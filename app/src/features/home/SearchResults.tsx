@@ -9,6 +9,7 @@ import { tw } from '../../shared/theme';
 import { Card, Row, ServiceMark, Text } from '../../shared/ui';
 import { findServices } from './catalogue';
 import { FoundMerchants } from './FoundMerchants';
+import { FoundOfferings } from './FoundOfferings';
 import { FoundPlaces } from './FoundPlaces';
 import { Section } from './Section';
 import { useStrings } from './strings';
@@ -56,6 +57,7 @@ export function SearchResults({ typed, onDone }: Props): ReactElement {
         <>
           <FoundServices typed={typed} onDone={onDone} />
           <FoundMerchants typed={typed} onDone={onDone} />
+          <FoundOfferings typed={typed} onDone={onDone} />
           <FoundPlaces typed={typed} onPick={rideTo} />
         </>
       ) : (

@@ -2,6 +2,7 @@ import { defineStrings } from '../../shared/i18n';
 
 export const useStrings = defineStrings({
   en: {
+    offerings: 'To book',
     greeting: 'Where to today?',
     saving: 'Up to 25% less, because we take no commission.',
     search: 'Search services and places',
@@ -26,6 +27,7 @@ export const useStrings = defineStrings({
     travel: 'Tours and trips',
   },
   vi: {
+    offerings: 'Đặt chỗ',
     greeting: 'Hôm nay bạn đi đâu?',
     saving: 'Rẻ hơn đến 25%, vì chúng tôi không thu chiết khấu.',
     search: 'Tìm dịch vụ, địa điểm',

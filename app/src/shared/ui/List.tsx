@@ -16,7 +16,7 @@ export function itemsOf<Item>(data: Listed<Item> | undefined): Item[] {
   return 'pages' in data ? data.pages.flatMap((page) => page.items) : data.items;
 }
 
-interface ListQuery<Item> extends QueryState {
+export interface ListQuery<Item> extends QueryState {
   currentData?: Listed<Item>;
   isFetching: boolean;
   hasNextPage?: boolean;

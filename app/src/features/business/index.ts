@@ -1,0 +1,3 @@
+export { BusinessCalendar } from './BusinessCalendar';
+export { Offerings } from './Offerings';
+export { OfferingSlots } from './OfferingSlots';

@@ -1,0 +1,3 @@
+export { BookingDetail } from './BookingDetail';
+export { BusinessList } from './BusinessList';
+export { OfferingDetail } from './OfferingDetail';
