@@ -21,7 +21,7 @@ const ownPlace = (userId: string, placeId: string): SQL =>
   and(eq(places.id, placeId), eq(places.userId, userId))!;
 
 async function savePlace(tx: Tx, userId: string, place: SavedPlace): Promise<SavedPlace> {
-  await lockCaller(tx, userId);
+  if ((await lockCaller(tx, userId)).status === 'pending') throw new Refusal('account_pending');
   const saved = await placesOf(tx.db, { userId });
   const first = saved.find(({ id }) => id === place.id);
   if (first) return asRepeat(first, place);
