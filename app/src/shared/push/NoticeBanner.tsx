@@ -25,7 +25,7 @@ interface Props {
 const isAboutSame = (a: Notice, b: Notice): boolean =>
   (a.orderId ?? a.bookingId ?? a.id) === (b.orderId ?? b.bookingId ?? b.id);
 
-/** Shows the user's notices one at a time, whether or not notifications are allowed. */
+/** Shows the user's notices one at a time, newest first, whether or not notifications are allowed. */
 export function NoticeBanner({ onOpen, besideBack }: Props): ReactElement | null {
   const dispatch = useAppDispatch();
   const language = useUiLanguage();
@@ -37,7 +37,7 @@ export function NoticeBanner({ onOpen, besideBack }: Props): ReactElement | null
 
   const receive = useEffectEvent((next: Notice) => {
     dispatch(api.util.invalidateTags(['Me', 'Wallet', 'DayPass', 'Bookings', 'Deletion']));
-    setWaiting((waiting) => [...waiting.filter((other) => !isAboutSame(other, next)), next]);
+    setWaiting((waiting) => [next, ...waiting.filter((other) => !isAboutSame(other, next))]);
     const text = noticeText(next, language);
     if (isInForeground()) AccessibilityInfo.announceForAccessibility(text);
     else void notify(text, { orderId: next.orderId, bookingId: next.bookingId });
