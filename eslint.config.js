@@ -76,6 +76,7 @@ export default defineConfig(
   {
     files: ['{domain,server,app}/src/**/*.{ts,tsx}'],
     ignores: TESTS,
+    settings: { 'import/ignore': ['node_modules'] },
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],

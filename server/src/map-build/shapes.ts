@@ -11,7 +11,7 @@ export type Outline = Position[][][];
 export type Box = [west: number, south: number, east: number, north: number];
 
 export const latLng = ([lng, lat]: Position): LatLng => ({ lat: lat!, lng: lng! });
-export const rounded = (position: Position): Position =>
+const rounded = (position: Position): Position =>
   position.map((degrees) => Math.round(degrees * 1e5) / 1e5);
 export const metresApart = (a: Position, b: Position): number =>
   metresBetween(latLng(a), latLng(b));

@@ -131,7 +131,7 @@ function check<Schema extends z.ZodObject<Record<string, z.ZodType>>>(
 }
 
 /** The process's environment, over the file that SETTINGS_FILE names or else `.env`. */
-export function readEnvironment(): Environment {
+function readEnvironment(): Environment {
   const path = process.env.SETTINGS_FILE || (existsSync('.env') && '.env');
   return { ...(path ? parseEnv(readFileSync(path, 'utf8')) : {}), ...process.env };
 }

@@ -13,7 +13,7 @@ import { localGateway } from './gateway';
 
 const SHOWN_MS = 5000;
 
-export type NoticeTarget = Partial<Pick<Notice, 'orderId' | 'bookingId'>>;
+type NoticeTarget = Partial<Pick<Notice, 'orderId' | 'bookingId'>>;
 
 interface Props {
   onOpen: (target: NoticeTarget) => void;

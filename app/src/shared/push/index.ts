@@ -1,1 +1,1 @@
-export { NoticeBanner, type NoticeTarget } from './NoticeBanner';
+export { NoticeBanner } from './NoticeBanner';

@@ -19,7 +19,7 @@ import { listBookings, ownBooking, unfinishedBookings } from './queries';
 import { requestBooking } from './requesting';
 import { bookings } from './tables';
 
-export { bookings, dropBooking, lockBooking, unfinishedBookings };
+export { dropBooking, lockBooking, unfinishedBookings };
 
 function handleOfferings(server: Server): void {
   const { http } = server;

@@ -15,8 +15,6 @@ import { passFeeOf } from '../fares';
 import { debit, walletOf } from '../wallet';
 import { dayPasses } from './tables';
 
-export { dayPasses };
-
 const passOn = prepared((db) =>
   db
     .select()

@@ -25,7 +25,7 @@ export type { Shopfront } from './pricing';
 export { assignDriver, rejectOrder, stepOrder } from './progress';
 export { asParty, findOrder, findOrders, ownOrder } from './queries';
 export { completeOrder, endUnfulfilled, expireOrder, sharesOf } from './settlement';
-export { orderRef, orders, type OrderRow } from './tables';
+export { orderRef, orders } from './tables';
 export { partyIds, sidesOf, toOrder, type FullOrder } from './view';
 
 async function refuseWhileWorking(tx: Tx, userId: string): Promise<void> {

@@ -62,15 +62,13 @@ export async function recordDecision(
   tx: Tx,
   decision: Pick<Review, 'kind' | 'userId' | 'decidedBy' | 'reason'>,
 ): Promise<void> {
-  await tx.db
-    .insert(reviews)
-    .values({
-      ...decision,
-      id: randomUUID(),
-      outcome: 'approved',
-      createdAt: tx.now,
-      decidedAt: tx.now,
-    });
+  await tx.db.insert(reviews).values({
+    ...decision,
+    id: randomUUID(),
+    outcome: 'approved',
+    createdAt: tx.now,
+    decidedAt: tx.now,
+  });
 }
 
 /** Locks the admin with the users whom they decide on, and gives the first of those. */

@@ -4,7 +4,7 @@ import { IntList } from '../../../shared/int-list';
 import { readPackCsv } from '../../../shared/map-pack';
 import { indexOfPaths, UNITS_PER_DEGREE, type Path } from '../path';
 
-export const ROAD_CLASSES = [...ROAD_KINDS, 'ferry', 'track', 'path', 'pedestrian'] as const;
+const ROAD_CLASSES = [...ROAD_KINDS, 'ferry', 'track', 'path', 'pedestrian'] as const;
 export type RoadClass = (typeof ROAD_CLASSES)[number];
 
 const FILES = ['hcmc', 'hanoi', 'danang', 'other'].map((part) => `roads-${part}.csv.gz`);
